@@ -1,0 +1,58 @@
+export const common = {
+  appName: 'Rallywheel',
+  back: 'Back',
+  more: 'More',
+  close: 'Close',
+  cancel: 'Cancel',
+  save: 'Save',
+  delete: 'Delete',
+  retry: 'Try again',
+  loading: 'Loading',
+  progress: '%{done} of %{total}',
+  side: {us: 'Us', them: 'Them'},
+  set: 'Set %{number}',
+  rotation: 'Rotation %{number}',
+  rotationShort: 'R%{number}',
+  setterIn: 'setter in %{zone}',
+  zoneWithPlayer: 'Zone %{zone}, %{player}, %{position}',
+  emptyZone: 'Zone %{zone}, empty',
+  courtInWords: 'Front row %{front}. Back row %{back}.',
+  versus: '%{team} v %{opponent}',
+  position: {
+    outside: 'Outside hitter',
+    opposite: 'Opposite',
+    middle: 'Middle blocker',
+    setter: 'Setter',
+    libero: 'Libero',
+  },
+  positionLetters: {
+    outside: 'OH',
+    opposite: 'OP',
+    middle: 'MB',
+    setter: 'S',
+    libero: 'L',
+  },
+  result: {us: 'Won', them: 'Lost', live: 'Live', abandoned: 'Abandoned'},
+  chartBars: '%{group}: %{won} won, %{lost} lost',
+  name: {
+    missing: 'Enter a name.',
+    tooLong: 'Use %{max} characters or fewer.',
+  },
+  unsaved: {
+    title: 'Leave without saving?',
+    message: 'Your changes on this screen will be lost.',
+    leave: 'Discard changes',
+    stay: 'Keep editing',
+  },
+  saveFailed:
+    'Not saved yet. Keep the app open and free some storage. Your next action tries again.',
+  unreadableMatch: {
+    title: 'This match cannot be read',
+    message:
+      'It stays on this device as it is, and your other matches are not affected.',
+  },
+  screenFault: {
+    title: 'This screen ran into a problem',
+    message: 'Nothing that you recorded is lost.',
+  },
+} as const;
