@@ -1,0 +1,5 @@
+import type {Billing} from 'features/extras/billing';
+
+export function chosenBilling(): Billing | null {
+  return null;
+}

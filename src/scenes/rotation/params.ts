@@ -1,0 +1,3 @@
+export interface RotationParams {
+  teamId: string;
+}
