@@ -1,0 +1,35 @@
+import {z} from 'zod';
+
+import {clubSchema} from 'data/schemas/club';
+import {timestampSchema} from 'data/schemas/fields';
+import type {MatchRecord} from 'volleyball/match/record';
+
+export const BACKUP_FORMAT = 'rallywheel-backup';
+/** The recovery screen's copy of the stored rows, which is not a backup. */
+export const RAW_ROWS_FORMAT = 'rallywheel-rows';
+
+export const MEGABYTE = 1_000_000;
+/** A file is read as one string, and this is about the longest that Hermes holds. */
+export const MAX_BACKUP_BYTES = 250 * MEGABYTE;
+
+/** Purchases belong to the store account, so a backup never carries them. */
+const backupClubSchema = clubSchema.omit({purchases: true});
+
+export const labelSchema = z.object({
+  format: z.enum([BACKUP_FORMAT, RAW_ROWS_FORMAT]),
+  version: z.unknown().optional(),
+});
+
+/** The matches are checked afterwards, a few at a time. */
+export const outlineSchema = z.object({
+  exportedAt: timestampSchema,
+  club: backupClubSchema,
+  matches: z.array(z.unknown()),
+});
+
+export type BackupClub = z.infer<typeof backupClubSchema>;
+export type BackupOutline = z.infer<typeof outlineSchema>;
+
+export interface Backup extends BackupOutline {
+  matches: MatchRecord[];
+}
