@@ -94,4 +94,19 @@ export const report = {
     sets: 'Sets',
     assists: 'Assists',
   },
+  csv: {
+    export: 'Export CSV',
+    offer: 'A paid extra',
+    column: {
+      rotation: 'Rotation',
+      won: 'Points won',
+      lost: 'Points lost',
+      received: 'Rallies received',
+      sideOuts: 'Side-outs',
+      sideOutPercent: 'Side-out %',
+      served: 'Rallies served',
+      breakPoints: 'Break points',
+      breakPercent: 'Break %',
+    },
+  },
 } as const;

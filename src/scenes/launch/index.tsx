@@ -1,11 +1,11 @@
 import type {ReactNode} from 'react';
 import {Provider} from 'react-redux';
 
-import {Button} from 'components/Button';
 import {Loading} from 'components/Progress';
 import {useStoreOpening} from 'data/hooks/useStoreOpening';
-import {t} from 'i18n';
+import {ExtrasProvider} from 'features/extras/ExtrasProvider';
 import {Scenes} from 'scenes';
+import {Recovery} from 'scenes/recovery';
 
 export function Launch(): ReactNode {
   const [opening, reopen] = useStoreOpening();
@@ -13,11 +13,15 @@ export function Launch(): ReactNode {
     case 'opening':
       return <Loading />;
     case 'unreadable':
-      return <Button label={t('common.retry')} onPress={reopen} />;
+      return (
+        <Recovery isNewerFormat={opening.isNewerFormat} onReopen={reopen} />
+      );
     case 'open':
       return (
         <Provider store={opening.store}>
-          <Scenes />
+          <ExtrasProvider>
+            <Scenes />
+          </ExtrasProvider>
         </Provider>
       );
   }

@@ -2,7 +2,7 @@ import {useIsFocused} from '@react-navigation/native';
 import {memo, type ReactNode} from 'react';
 
 import {Button} from 'components/Button';
-import {Panes, Row, Stack} from 'components/Layout';
+import {Panes} from 'components/Layout';
 import {MatchGate} from 'components/MatchGate';
 import {Panel} from 'components/Panel';
 import {Screen} from 'components/Screen';
@@ -12,11 +12,11 @@ import type {SceneProps} from 'scenes/routes';
 import type {MatchRecord} from 'volleyball/match/record';
 import {replay} from 'volleyball/match/replay';
 
+import {Actions} from './Actions';
 import {MvpPanel} from './MvpPanel';
 import {Players} from './Players';
 import {Result} from './Result';
 import {Rotations} from './Rotations';
-import {UndoLastRally} from './UndoLastRally';
 import {useReport} from './useReport';
 
 interface ReportProps {
@@ -25,15 +25,14 @@ interface ReportProps {
 }
 
 function Report({record}: ReportProps): ReactNode {
-  const {openRallyLog, openTactics, resume, undoLastRally} = useReport(record);
+  const {resume} = useReport(record);
   const match = replay(record);
-  const isFinished = match.state === 'finished';
   return (
     <Screen
       wide={match.rallies.length > 0}
       title={t('report.title')}
       footer={
-        !isFinished && (
+        match.state !== 'finished' && (
           <Button
             kind="main"
             icon="play"
@@ -55,27 +54,7 @@ function Report({record}: ReportProps): ReactNode {
             <>
               <Result record={record} />
               <MvpPanel match={match} />
-              <Stack>
-                <Row>
-                  <Button
-                    icon="list"
-                    label={t('report.rallyLog')}
-                    onPress={openRallyLog}
-                    fill
-                  />
-                  <Button
-                    icon="chart-column"
-                    label={t('report.tactics')}
-                    onPress={openTactics}
-                    fill
-                  />
-                </Row>
-                <Row>
-                  {isFinished && (
-                    <UndoLastRally match={match} onUndo={undoLastRally} />
-                  )}
-                </Row>
-              </Stack>
+              <Actions record={record} />
               <Rotations match={match} />
             </>
           }
