@@ -1,10 +1,12 @@
+import {useFocusEffect} from '@react-navigation/native';
 import chunk from 'lodash/chunk';
-import {useEffect, useMemo, useState} from 'react';
+import {useCallback, useEffect, useMemo, useState} from 'react';
+import {useStore} from 'react-redux';
 
-import {readMatch} from 'data/redux/matches';
+import type {AppStore} from 'data/redux/store';
 import type {MatchRecord} from 'volleyball/match/record';
 
-import {useAppDispatch, useAppSelector} from './redux';
+import {digestCache} from './digestCache';
 
 // Small enough that touches get through between two batches.
 const MATCHES_PER_BATCH = 6;
@@ -18,66 +20,59 @@ export interface MatchScan<Digest> {
 }
 
 /**
- * Reads many matches a few at a time and keeps only a digest of each. A match
- * edited meanwhile is digested again. Both arguments must keep their identity
+ * Reads many matches a few at a time and keeps only a digest of each. Screens
+ * with the same `digestOf` share their digests. An edited match is digested
+ * again once the screen is in view. Both arguments must keep their identity
  * between renders.
  */
 export function useMatchScan<Digest extends object>(
   matchIds: readonly string[],
   digestOf: (record: MatchRecord) => Digest,
 ): MatchScan<Digest> {
-  const dispatch = useAppDispatch();
-  const inMemory = useAppSelector(state => state.matches.records);
-  const cache = useMemo(
-    () => ({
-      digestOf,
-      byId: new Map<string, Digest | null>(),
-      digested: new WeakSet<MatchRecord>(),
-    }),
-    [digestOf],
-  );
-  const [read, setRead] = useState({cache, byId: new Map(cache.byId)});
+  const cache = digestCache(useStore() as AppStore, digestOf);
+  const [shown, setShown] = useState({cache, byId: cache.byId});
 
-  useEffect(() => {
-    let isWanted = true;
-    const keep = (id: string, record: MatchRecord | null): void => {
-      cache.byId.set(id, record && cache.digestOf(record));
-      if (record) {
-        cache.digested.add(record);
-      }
-    };
-    const isStale = (id: string): boolean =>
-      !cache.byId.has(id) ||
-      inMemory.some(record => record.id === id && !cache.digested.has(record));
+  useEffect(() => cache.hold(), [cache]);
 
-    async function scan(): Promise<void> {
-      for (const ids of chunk(matchIds.filter(isStale), MATCHES_PER_BATCH)) {
-        const records = await Promise.all(
-          ids.map(id => dispatch(readMatch(id))),
-        );
-        if (!isWanted) {
-          return;
+  useFocusEffect(
+    useCallback(() => {
+      let isWanted = true;
+      const show = (): void => {
+        const {byId} = cache;
+        setShown(before => (before.byId === byId ? before : {cache, byId}));
+      };
+
+      async function scan(): Promise<void> {
+        show();
+        for (const ids of chunk(cache.lacking(matchIds), MATCHES_PER_BATCH)) {
+          await cache.read(ids);
+          show();
+          if (!isWanted) {
+            return;
+          }
         }
-        ids.forEach((id, at) => keep(id, records[at]));
-        setRead({cache, byId: new Map(cache.byId)});
       }
-    }
 
-    scan();
-    return () => {
-      isWanted = false;
-    };
-  }, [cache, dispatch, inMemory, matchIds]);
+      scan();
+      cache.editListeners.add(scan);
+      return () => {
+        isWanted = false;
+        cache.editListeners.delete(scan);
+      };
+    }, [cache, matchIds]),
+  );
 
   return useMemo(() => {
     const doneIds =
-      read.cache === cache ? matchIds.filter(id => read.byId.has(id)) : [];
-    const digests = doneIds.flatMap(id => read.byId.get(id) ?? []);
+      shown.cache === cache ? matchIds.filter(id => shown.byId.has(id)) : [];
+    const digests = doneIds
+      .map(id => shown.byId.get(id) ?? null)
+      .filter(digest => digest !== null);
     return {
       digests: doneIds.length === matchIds.length ? digests : null,
       unreadable: doneIds.length - digests.length,
       done: doneIds.length,
       total: matchIds.length,
     };
-  }, [cache, matchIds, read]);
+  }, [cache, matchIds, shown]);
 }
