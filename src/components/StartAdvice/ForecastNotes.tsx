@@ -1,0 +1,49 @@
+import type {ReactNode} from 'react';
+
+import {Footnote} from 'components/ExplainedPanel';
+import {Stack} from 'components/Layout';
+import {Text} from 'components/Text';
+import {t} from 'i18n';
+import {extentOf, spreadInWords, tossInWords} from 'i18n/tactics';
+import type {Side} from 'volleyball/scoring';
+import type {StartOutlook} from 'volleyball/tactics/decisions';
+import type {Breakdown} from 'volleyball/tactics/groups';
+
+interface ForecastVerdictProps {
+  headline: string;
+  outlook: StartOutlook;
+  firstServe: Side;
+}
+
+export function ForecastVerdict({
+  headline,
+  outlook,
+  firstServe,
+}: ForecastVerdictProps): ReactNode {
+  return (
+    <Stack gap="xs">
+      <Text variant="label">{headline}</Text>
+      <Text tone="muted">
+        {spreadInWords(outlook, firstServe)} {tossInWords(outlook)}
+      </Text>
+      {outlook.isThin && (
+        <Text variant="captionBold" tone="warning">
+          {t('tactics.start.thin')}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+interface ForecastBasisProps {
+  basis: Breakdown;
+  target: number;
+}
+
+export function ForecastBasis({basis, target}: ForecastBasisProps): ReactNode {
+  return (
+    <Footnote>
+      {t('tactics.start.basis', {...extentOf(basis), target})}
+    </Footnote>
+  );
+}
