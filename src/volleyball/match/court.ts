@@ -17,26 +17,28 @@ export interface CourtState extends CourtFacts {
   onCourt: PlayerId[];
 }
 
-function liberoZone(
-  {zones, serving}: CourtFacts,
-  plan: LiberoPlan,
-): number | undefined {
-  const weServe = serving === 'us';
-  if (weServe && zones[0] === plan.servesFor) {
-    return 1;
-  }
-  // Zone 5 comes first, so the libero stays with whoever went back earlier.
-  return BACK_ROW.find(
-    zone => !(zone === 1 && weServe) && plan.covers.includes(zones[zone - 1]),
+/** The back row less our server. Zone 5, who went back earliest, is first. */
+export function coverablePlayers({zones, serving}: CourtFacts): PlayerId[] {
+  return BACK_ROW.filter(zone => zone !== 1 || serving === 'them').map(
+    zone => zones[zone - 1],
   );
+}
+
+function playerToCover(
+  facts: CourtFacts,
+  {covers, servesFor}: LiberoPlan,
+): PlayerId | undefined {
+  return facts.serving === 'us' && facts.zones[0] === servesFor
+    ? servesFor
+    : coverablePlayers(facts).find(id => covers.includes(id));
 }
 
 function settled(facts: CourtFacts, roster: Roster): CourtState {
   const {zones, rotation, serving, libero} = facts;
   const onCourt = zones.slice();
-  const zone = libero && liberoZone(facts, libero);
-  if (zone && !zones.some(id => isLibero(roster, id))) {
-    onCourt[zone - 1] = libero.liberoId;
+  const covered = libero && playerToCover(facts, libero);
+  if (covered && !zones.some(id => isLibero(roster, id))) {
+    onCourt[zones.indexOf(covered)] = libero.liberoId;
   }
   return {zones, rotation, serving, libero, onCourt};
 }

@@ -84,6 +84,15 @@ export interface MatchRecord extends MatchHeader {
   undone: MatchEvent[][];
 }
 
+export function snapshotOf({
+  id,
+  name,
+  number,
+  position,
+}: RosterPlayer): RosterPlayer {
+  return {id, name, number, position};
+}
+
 export function newMatch(
   header: MatchHeader,
   players: readonly RosterPlayer[],
@@ -93,12 +102,7 @@ export function newMatch(
     ...header,
     updatedAt: header.createdAt,
     abandoned: false,
-    rosterSnapshot: players.map(({id, name, number, position}) => ({
-      id,
-      name,
-      number,
-      position,
-    })),
+    rosterSnapshot: players.map(snapshotOf),
     events: [start],
     pendingTags: [],
     undone: [],

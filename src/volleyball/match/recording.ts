@@ -1,8 +1,10 @@
 import type {Side} from '../scoring';
+import {rosterOf, type Roster, type RosterPlayer} from '../team';
 import {eventProblem, tagsProblem} from './problems';
-import type {MatchEvent, MatchRecord} from './record';
+import {snapshotOf, type MatchEvent, type MatchRecord} from './record';
 import {currentSet, replay} from './replay';
 import {
+  endingTag,
   MAX_TAGS_PER_RALLY,
   withoutEnding,
   withTag,
@@ -29,11 +31,28 @@ export function enter(record: MatchRecord, event: MatchEvent): MatchRecord {
   };
 }
 
-/** Ends the rally with its pending tags. An ending tag for the other side is dropped. */
-export function awardPoint(record: MatchRecord, winner: Side): MatchRecord {
-  const tags = record.pendingTags.filter(
-    tag => (winnerByTag(tag) ?? winner) === winner,
-  );
+/** A pending tag that ends the rally otherwise than this point, or this new tag, would. */
+export function rivalEnding(
+  record: MatchRecord,
+  winner: Side,
+  ending?: Tag,
+): Tag | undefined {
+  const tagged = endingTag(record.pendingTags);
+  return tagged && (ending || winnerByTag(tagged) !== winner)
+    ? tagged
+    : undefined;
+}
+
+/** Ends the rally with its pending tags, less a rival ending. */
+export function awardPoint(
+  record: MatchRecord,
+  winner: Side,
+  ending?: Tag,
+): MatchRecord {
+  const rival = rivalEnding(record, winner, ending);
+  const tags = record.pendingTags
+    .filter(tag => tag !== rival)
+    .concat(ending ?? []);
   return enter(record, {type: 'rally', winner, tags});
 }
 
@@ -55,16 +74,6 @@ export function removePendingTag(
   return {...record, pendingTags};
 }
 
-/** A quick key: adds the tag, and awards the point if the tag ends the rally. */
-export function enterPlay(record: MatchRecord, tag: Tag): MatchRecord {
-  const winner = winnerByTag(tag);
-  if (!winner) {
-    return addPendingTag(record, tag);
-  }
-  const tags = withTag(record.pendingTags, tag);
-  return enter(record, {type: 'rally', winner, tags});
-}
-
 export function abandon(record: MatchRecord): MatchRecord {
   return replay(record).state === 'live'
     ? {...record, abandoned: true}
@@ -73,4 +82,21 @@ export function abandon(record: MatchRecord): MatchRecord {
 
 export function resumeAbandoned(record: MatchRecord): MatchRecord {
   return record.abandoned ? {...record, abandoned: false} : record;
+}
+
+/** Team players who joined after the match began, and whose number is free in it. */
+export function latecomers(record: MatchRecord, team: Roster): RosterPlayer[] {
+  return [...team.values()].filter(player =>
+    record.rosterSnapshot.every(
+      ({id, number}) => id !== player.id && number !== player.number,
+    ),
+  );
+}
+
+export function addLatecomer(
+  record: MatchRecord,
+  player: RosterPlayer,
+): MatchRecord {
+  const joining = latecomers(record, rosterOf([player])).map(snapshotOf);
+  return {...record, rosterSnapshot: record.rosterSnapshot.concat(joining)};
 }

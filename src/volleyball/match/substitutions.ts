@@ -1,5 +1,5 @@
 import type {PlannedSubstitution} from '../lineup/plan';
-import {isLibero, type PlayerId, type Roster, type RosterPlayer} from '../team';
+import {isLibero, type PlayerId, type Roster} from '../team';
 import {isFrontRow} from '../zones';
 import type {CourtState} from './court';
 
@@ -19,8 +19,8 @@ function isPlaying(court: CourtState, id: PlayerId): boolean {
   return court.zones.includes(id) || court.onCourt.includes(id);
 }
 
-export function benchOf(court: CourtState, roster: Roster): RosterPlayer[] {
-  return [...roster.values()].filter(({id}) => !isPlaying(court, id));
+export function benchOf(court: CourtState, roster: Roster): PlayerId[] {
+  return [...roster.keys()].filter(id => !isPlaying(court, id));
 }
 
 export function substitutionProblem(

@@ -73,10 +73,18 @@ export function withoutEnding(tags: readonly Tag[]): Tag[] {
   return tags.filter(tag => !winnerByTag(tag));
 }
 
-/** A rally has one ending, which stays last. A new ending replaces the old. */
+/**
+ * A serve or pass opens the rally however late it is tagged, and the one
+ * ending stays last. A new ending replaces the old.
+ */
 export function withTag(tags: readonly Tag[], tag: Tag): Tag[] {
-  const ending = winnerByTag(tag) ? undefined : endingTag(tags);
-  return [...withoutEnding(tags), tag, ...(ending ? [ending] : [])];
+  if (winnerByTag(tag)) {
+    return [...withoutEnding(tags), tag];
+  }
+  const {kind} = PLAY_MEANINGS[tag.play];
+  return kind === 'serve' || kind === 'reception'
+    ? [tag, ...tags]
+    : [...withoutEnding(tags), tag, ...tags.filter(winnerByTag)];
 }
 
 /** We serve only our own serve, and receive only theirs. */

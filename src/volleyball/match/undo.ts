@@ -1,4 +1,4 @@
-import type {MatchRecord} from './record';
+import type {MatchEvent, MatchRecord} from './record';
 import {removePendingTag} from './recording';
 import {replay} from './replay';
 
@@ -31,4 +31,16 @@ export function redo(record: MatchRecord): MatchRecord {
     events: record.events.concat(restored),
     undone: record.undone.slice(0, -1),
   };
+}
+
+/** The last entry, if it is one that can go without losing a rally. */
+export function entryToTakeBack({events}: MatchRecord): MatchEvent | null {
+  const last = events[events.length - 1];
+  return last.type === 'rally' || last.type === 'setStart' ? null : last;
+}
+
+export function takeBack(record: MatchRecord): MatchRecord {
+  return entryToTakeBack(record)
+    ? {...record, events: record.events.slice(0, -1), undone: []}
+    : record;
 }
