@@ -9,7 +9,7 @@ import {
   type Grouping,
 } from 'volleyball/tactics/groups';
 
-import {formatShortDay} from './days';
+import {formatDay, formatShortDay} from './days';
 import {dotted, formatPercent} from './figures';
 import {t} from './index';
 
@@ -36,6 +36,16 @@ export function matchName(
   match: Pick<MatchLabel, 'opponent' | 'date'>,
 ): string {
   return dotted(formatShortDay(match.date), match.opponent);
+}
+
+/** `matches` are oldest first. */
+export function daysInWords(matches: readonly MatchLabel[]): string {
+  return matches.length === 1
+    ? matchName(matches[0])
+    : t('tactics.days', {
+        from: formatDay(matches[0].date),
+        to: formatDay(matches[matches.length - 1].date),
+      });
 }
 
 export function formatShare(share: number): string {

@@ -26,7 +26,7 @@ const useStyles = makeStyles(({colors, radius, space}) => ({
 
 export type Term = keyof typeof tactics.term;
 
-export function Terms({terms}: {terms: readonly Term[]}): ReactNode {
+function Terms({terms}: {terms: readonly Term[]}): ReactNode {
   const styles = useStyles();
   return (
     <Stack style={styles.terms}>

@@ -9,13 +9,14 @@ import {RotationTable} from 'components/RotationTable';
 import {ScanStatus} from 'components/ScanStatus';
 import {Text} from 'components/Text';
 import {useAppSelector} from 'data/hooks/redux';
-import {useLineupSets} from 'data/hooks/useLineupSets';
+import {useScopedSets} from 'data/hooks/useScopedSets';
 import {selectActiveRoster, selectLineups} from 'data/redux/selectors';
 import {t} from 'i18n';
 import {dotted} from 'i18n/figures';
 import {extentOf} from 'i18n/tactics';
 import {setsWonIn} from 'volleyball/tactics/groups';
 import {lineupRecord} from 'volleyball/tactics/lineups';
+import type {Scope} from 'volleyball/tactics/scope';
 
 interface LineupRecordProps {
   teamId: string;
@@ -28,7 +29,11 @@ export function LineupRecord({teamId, lineupId}: LineupRecordProps): ReactNode {
   const lineups = useAppSelector(state => selectLineups(state, teamId));
   const roster = useAppSelector(state => selectActiveRoster(state, teamId));
   const lineup = lineups.find(({id}) => id === lineupId);
-  const {sets, scan} = useLineupSets(teamId, lineupId);
+  const scope = useMemo(
+    (): Scope => ({teamId, lineupId, period: {kind: 'all'}}),
+    [teamId, lineupId],
+  );
+  const {sets, scan} = useScopedSets(scope);
   const record = useMemo(
     () => sets?.[0] && lineup && lineupRecord(sets, lineup, roster),
     [sets, lineup, roster],

@@ -24,6 +24,8 @@ export interface RotationRow {
 
 interface RotationTableProps {
   rows: readonly RotationRow[];
+  /** Adds a last row with the six together. */
+  team?: PointTotals;
   roster: Roster;
   grouping?: Grouping;
   onOpen?(index: number): void;
@@ -72,25 +74,40 @@ function Column({
   );
 }
 
+function Figures({points}: {points: PointTotals}): ReactNode {
+  return (
+    <>
+      {PHASES.map(phase => (
+        <Column key={phase} {...rateCell(PHASE_RATES[phase](points))} />
+      ))}
+      <Column {...balanceCell(points)} tone={balanceTone(points)} />
+    </>
+  );
+}
+
+function rowInWords(group: string, points: PointTotals): string {
+  return [
+    t('common.chartBars', {...points, group}),
+    ...PHASES.map(phase => phaseInWords(points, phase)),
+  ].join('. ');
+}
+
 /** Six rotations, each with its court, side-out, break and points. */
 export function RotationTable({
   rows,
+  team,
   roster,
   grouping = 'rotation',
   onOpen,
 }: RotationTableProps): ReactNode {
   const styles = useStyles();
   const names = groupNames(grouping);
+  const ruledRow = [styles.row, styles.ruled];
+  const noArrow = onOpen && <View style={styles.arrow} />;
 
   function renderRow({points, court}: RotationRow, index: number): ReactNode {
     const {short, name} = names[index];
-    const shared = {
-      style: [styles.row, styles.ruled],
-      'aria-label': [
-        t('common.chartBars', {...points, group: name}),
-        ...PHASES.map(phase => phaseInWords(points, phase)),
-      ].join('. '),
-    };
+    const shared = {style: ruledRow, 'aria-label': rowInWords(name, points)};
     const cells = (
       <>
         <View style={styles.lead}>
@@ -103,10 +120,7 @@ export function RotationTable({
             width={COURT_WIDTH}
           />
         </View>
-        {PHASES.map(phase => (
-          <Column key={phase} {...rateCell(PHASE_RATES[phase](points))} />
-        ))}
-        <Column {...balanceCell(points)} tone={balanceTone(points)} />
+        <Figures points={points} />
       </>
     );
     return onOpen ? (
@@ -138,9 +152,22 @@ export function RotationTable({
           text={t('tactics.points')}
           detail={t('tactics.wonLostHeading')}
         />
-        {onOpen && <View style={styles.arrow} />}
+        {noArrow}
       </View>
       {rows.map(renderRow)}
+      {team && (
+        <View
+          accessible
+          role="group"
+          aria-label={rowInWords(t('tactics.team'), team)}
+          style={ruledRow}>
+          <Text variant="label" style={styles.lead}>
+            {t('tactics.team')}
+          </Text>
+          <Figures points={team} />
+          {noArrow}
+        </View>
+      )}
     </View>
   );
 }

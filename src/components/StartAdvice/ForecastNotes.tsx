@@ -2,12 +2,21 @@ import type {ReactNode} from 'react';
 
 import {Footnote} from 'components/ExplainedPanel';
 import {Stack} from 'components/Layout';
+import {Statement} from 'components/Statement';
 import {Text} from 'components/Text';
 import {t} from 'i18n';
 import {extentOf, spreadInWords, tossInWords} from 'i18n/tactics';
 import type {Side} from 'volleyball/scoring';
 import type {StartOutlook} from 'volleyball/tactics/decisions';
 import type {Breakdown} from 'volleyball/tactics/groups';
+
+export function RoughGuess(): ReactNode {
+  return (
+    <Text variant="captionBold" tone="warning">
+      {t('tactics.start.thin')}
+    </Text>
+  );
+}
 
 interface ForecastVerdictProps {
   headline: string;
@@ -22,15 +31,11 @@ export function ForecastVerdict({
 }: ForecastVerdictProps): ReactNode {
   return (
     <Stack gap="xs">
-      <Text variant="label">{headline}</Text>
-      <Text tone="muted">
-        {spreadInWords(outlook, firstServe)} {tossInWords(outlook)}
-      </Text>
-      {outlook.isThin && (
-        <Text variant="captionBold" tone="warning">
-          {t('tactics.start.thin')}
-        </Text>
-      )}
+      <Statement
+        claim={headline}
+        grounds={`${spreadInWords(outlook, firstServe)} ${tossInWords(outlook)}`}
+      />
+      {outlook.isThin && <RoughGuess />}
     </Stack>
   );
 }

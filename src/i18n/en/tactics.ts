@@ -9,6 +9,9 @@ export const tactics = {
   sets: {one: '1 set', other: '%{count} sets'},
   rallies: {one: '1 rally', other: '%{count} rallies'},
   wonLost: '%{won} won, %{lost} lost',
+  days: '%{from} to %{to}',
+  measure: 'Measure',
+  team: 'Team',
   points: 'Points',
   wonLostHeading: 'won–lost',
   phase: {sideOut: 'Side-out', breakPoint: 'Break'},
@@ -33,8 +36,6 @@ export const tactics = {
     serveError: 'Serve errors',
     blockError: 'Block errors',
     setError: 'Setting errors',
-    poorPass: 'Poor passes',
-    goodPass: 'Good passes',
     untagged: 'Untagged',
   },
   scope: {
@@ -42,13 +43,11 @@ export const tactics = {
     all: 'All matches',
     last: 'Last %{count} matches',
     dates: 'Between dates',
-    oneMatch: 'One match',
     olderMatches: 'For an older match, open its report from History.',
     set: 'Set',
     allSets: 'All sets',
     lineup: 'Lineup',
     allLineups: 'All lineups',
-    deletedLineup: 'Deleted lineup',
     opponent: 'Opponent',
     allOpponents: 'All opponents',
     grouping: 'Grouping',
@@ -62,11 +61,9 @@ export const tactics = {
     },
     startsDiffer:
       'These sets started differently, so one rotation number mixes different formations.',
-    useSetterZone: 'Group by setter zone',
-    state: {
-      live: 'This match is still being played.',
-      abandoned: 'This match was abandoned, so it counts in no other totals.',
-    },
+    regroup: 'Regroup',
+    regroupBySetter: 'Regroup by setter zone',
+    state: {live: 'Match in progress', abandoned: 'Abandoned match'},
   },
   empty: {
     noMatches: 'No finished matches yet',
@@ -81,24 +78,23 @@ export const tactics = {
     clear: {
       weak: '%{phase} is weak %{where}',
       strong: '%{phase} is strong %{where}',
+      certainty: 'Clear: very unlikely to be luck',
     },
-    hint: {
+    early: {
       weak: '%{phase} has been low %{where}',
       strong: '%{phase} has been high %{where}',
+      certainty: 'Too early to tell: this could be luck',
     },
     counts:
       'On %{serve} we won %{count} of %{total} rallies (%{percent}), against %{elsewhere} elsewhere.',
-    cause: 'Likeliest cause: %{cause}.',
-    causeInRallies:
-      '%{count} in %{total} rallies (%{percent}), against %{elsewhere} elsewhere.',
-    causeInPasses: {
+    cause: {
+      ending:
+        'Likeliest cause: %{ending}, which ended %{count} of the %{total} (%{percent}, against %{elsewhere}).',
       poorPass:
-        '%{count} of %{total} passes (%{percent}) were graded 0 or 1, against %{elsewhere} elsewhere.',
+        'Likeliest cause: passing, with %{count} of %{total} passes poor or missed (%{percent}, against %{elsewhere}).',
       goodPass:
-        '%{count} of %{total} passes (%{percent}) were graded 2 or 3, against %{elsewhere} elsewhere.',
+        'Likeliest cause: passing, with %{count} of %{total} passes good or perfect (%{percent}, against %{elsewhere}).',
     },
-    isClear: 'Clear: too big a gap to be luck',
-    isEarly: 'Too early to tell: this could be luck',
     tooFew: 'Too few rallies to compare rotations',
     tooFewHint:
       'The counts show what has happened so far. Findings appear as you record more.',
@@ -111,25 +107,32 @@ export const tactics = {
   },
   table: {
     title: 'The six rotations',
-    hint: 'Tap a rotation to see why it wins or loses.',
+    hint: {
+      rotation:
+        'R1 is how each set started. Tap a rotation to see why it wins or loses.',
+      setterZone:
+        'S4 means that the setter is in zone 4. Tap a rotation to see why it wins or loses.',
+    },
   },
   lead: {
     title: 'The lead, rally by rally',
-    inWords:
-      '%{set}, %{score}. Our biggest lead was %{ahead} and theirs %{behind}.',
-    ahead: 'We lead',
-    behind: 'They lead',
-    timeout: 'Timeout',
-    substitution: 'Substitution',
+    biggest: 'Biggest lead: us %{us}, them %{them}',
+    mark: {
+      us: 'Our timeout',
+      them: 'Their timeout',
+      substitution: 'Substitution',
+    },
     timeoutBy: {us: 'ours at %{score}', them: 'theirs at %{score}'},
-    substituted: '%{on} on for %{off} at %{score}',
+    substituted: '%{on} for %{off} at %{score}',
     timeouts: 'Timeouts',
     substitutions: 'Substitutions',
     bands: {
-      rotation: 'The numbers under each set are our rotations.',
-      setterZone: 'The numbers under each set are the setter’s zones.',
+      rotation:
+        'Bars rise while we lead and hang down while they do. The numbers are our rotations.',
+      setterZone:
+        'Bars rise while we lead and hang down while they do. The numbers are the setter’s zones.',
     },
-    openLog: 'Rallies of set %{number}',
+    opensLog: 'Opens the rally log',
   },
   start: {
     title: 'Where to start',
@@ -139,7 +142,10 @@ export const tactics = {
     first: {us: 'Serve first', them: 'Receive first'},
     any: 'Where you start hardly matters',
     withPlayer: 'Start with %{player} in zone 1',
-    inGroup: 'Start %{where}',
+    inGroup: {
+      us: 'Serving, start %{where}.',
+      them: 'Receiving, start %{where}.',
+    },
     best: 'best',
     spread: {
       us: 'Serving first, the chance of winning the set is %{best} from the best start and %{worst} from the worst.',
@@ -174,14 +180,13 @@ export const tactics = {
   },
   practice: {
     title: 'What practice is worth',
-    today:
-      'Playing like this, we would win about %{sets} of 100 sets. Bringing one rate up to the team’s would add:',
+    some: 'Playing like this, our chance of winning a set is %{chance}. Bringing one rate up to the team’s would add about:',
+    none: 'Playing like this, our chance of winning a set is %{chance}. No rotation trails the team by enough to be worth one set in 100.',
+    mayBeLuck: 'may be luck',
     item: '%{phase} %{where}',
     rates: 'Now %{rate}, team %{team}',
     gain: {one: '+1 set', other: '+%{count} sets'},
     perHundred: 'in 100',
-    nothing:
-      'No rotation trails the team by enough to be worth one set in 100.',
   },
   rotation: {
     choose: 'Rotation shown',
@@ -190,7 +195,7 @@ export const tactics = {
     unplayed: 'No rallies in this rotation',
     unplayedHint: 'Choose another one above, or go back and add more matches.',
     rates: 'Against the whole team',
-    likelyRange: 'likely range %{low}–%{high}',
+    likelyRange: 'likely range %{low} to %{high}',
     team: 'team %{rate}',
     noRallies: 'No rallies on %{serve} yet.',
     verdict: {
@@ -198,13 +203,20 @@ export const tactics = {
       strong: 'Clearly above the other rotations.',
       unsure: 'No clear difference from the other rotations.',
     },
+    worth: {
+      clear: 'Reaching the team’s rate would add about %{sets} won in 100.',
+      unsure:
+        'If the gap is real, closing it would add about %{sets} won in 100.',
+    },
     closer: 'A closer look',
     here: 'Here',
-    wholeTeam: 'Team',
-    firstBall: 'First-ball side-out',
-    afterPass: 'Side-out after a pass graded %{grade}',
+    afterPass: {
+      grade3: 'Side-out after a perfect pass (3)',
+      grade2: 'After a good pass (2)',
+      grade1: 'After a poor pass (1)',
+      grade0: 'After a pass error (0)',
+    },
     perTurn: 'Points per service turn',
-    longestRun: 'Longest run lost',
     seeRun: 'See the longest run',
     needsPasses:
       'Grade the passes while you record to see side-out by pass grade and first-ball side-out.',
@@ -221,22 +233,22 @@ export const tactics = {
     },
     players: 'Players in this rotation',
     player: 'Player',
-    attack: 'Attack',
-    attackErrors: 'Attack errors',
-    pass: 'Pass',
-    serve: 'Serve',
+    column: {
+      attackSuccess: 'Attack',
+      attackErrors: 'Attack errors',
+      receptionAverage: 'Pass',
+      serveEffectiveness: 'Serve',
+    },
     needsTags:
       'Tag kills, passes and serves while you record to see each player’s part.',
     onlyEndings:
-      'In some of these matches no attack in play was tagged, so attack success looks higher than it was.',
-    trend: 'Across matches',
+      'Where attacks that stayed in play were not tagged, attack looks better than it was.',
     trendPooled: 'Each dot adds up as many as %{count} matches.',
-    earlier: 'Earlier',
-    later: 'Later',
+    earlier: {one: 'First match', other: 'First %{count} matches'},
+    later: {one: 'Last match', other: 'Last %{count} matches'},
     rallies: 'The rallies',
     rallyMatch: 'Match',
     rallyFilter: 'Rallies shown',
-    allRallies: 'All',
     noSuchRallies: 'None in this match.',
     showMore: 'Show all %{count}',
   },
@@ -253,7 +265,7 @@ export const tactics = {
     title: 'Record by rotation',
     sets: 'Sets: %{won} won, %{lost} lost',
     numbering:
-      'R1 is this lineup as saved, however it was turned to start a set.',
+      'R1 is the lineup as saved, however it was turned to start a set.',
     leftOut: {
       one: '1 set with mostly other players is left out.',
       other: '%{count} sets with mostly other players are left out.',
@@ -270,20 +282,18 @@ export const tactics = {
     needsTwoHint:
       'Save a second lineup and play some sets with each, and they are compared here.',
     overall: 'Overall',
-    measure: 'Measure',
     sets: 'Sets won–lost',
     unplayed: '%{name} has no finished match yet',
     unplayedHint: 'Play some sets with it, or choose another lineup above.',
     better: '%{name} has done better on %{serve}',
     betterHint:
-      '%{rate} against %{other}: too big a gap to be luck. They may have met different opponents.',
+      '%{rate} against %{other} is unlikely to be luck, but the two may have met different opponents.',
     level: 'No clear difference',
     levelHint: 'Luck could explain the gaps between these two so far.',
     byGroup: {
       rotation: '%{phase} by rotation',
       setterZone: '%{phase} by setter zone',
     },
-    group: {rotation: 'Rotation', setterZone: 'Setter'},
   },
   explain: 'Explain: %{title}',
   term: {
@@ -356,6 +366,10 @@ export const tactics = {
     },
     kill: {name: 'Kill', meaning: 'An attack that wins the point at once.'},
     ace: {name: 'Ace', meaning: 'A serve that wins the point at once.'},
+    block: {
+      name: 'Block',
+      meaning: 'Stopping their attack at the net for a point.',
+    },
     error: {
       name: 'Error',
       meaning: 'A touch that gives the point away, such as a ball hit out.',

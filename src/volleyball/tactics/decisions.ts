@@ -17,13 +17,10 @@ const TEAM_WEIGHT = 50;
 /** A smaller gap in the chance of winning a set hardly matters. */
 const MIN_WORTHWHILE_GAP = 0.02;
 
-/** Anything less rounds to no set in a hundred. */
-const MIN_VISIBLE_GAP = 0.005;
-
 /** A forecast is a rough guess while any of its twelve rates has fewer rallies. */
 const MIN_SOLID_RALLIES = 20;
 
-const EVERY_START = ROTATIONS.map((_, index) => index);
+const EVERY_GROUP = ROTATIONS.map((_, index) => index);
 
 export function canForecast(totals: readonly PointTotals[]): boolean {
   return fewestRallies([sumPointTotals(totals)]) >= MIN_CLEAR_RALLIES;
@@ -68,7 +65,7 @@ export interface StartOutlook {
 export function startOutlook(
   totals: readonly PointTotals[],
   target: number,
-  allowed: readonly number[] = EVERY_START,
+  allowed: readonly number[] = EVERY_GROUP,
 ): StartOutlook | null {
   if (!canForecast(totals) || allowed.length === 0) {
     return null;
@@ -106,6 +103,8 @@ export interface PracticeGain {
   phase: Phase;
   /** The rise in the chance of winning a set. */
   gain: number;
+  /** The same in whole sets, and at least 1. */
+  setsInHundred: number;
 }
 
 export interface PracticeWorth {
@@ -118,6 +117,7 @@ export interface PracticeWorth {
 /** What it is worth to bring each rate that trails the team's up to it. */
 export function practiceWorth(
   totals: readonly PointTotals[],
+  indices: readonly number[] = EVERY_GROUP,
 ): PracticeWorth | null {
   if (!canForecast(totals)) {
     return null;
@@ -128,18 +128,18 @@ export function practiceWorth(
   const chance = overAllStarts(today);
   const gains = PHASES.flatMap(phase => {
     const team = teamChance(totals, phase);
-    return EVERY_START.filter(index => today[phase][index] < team).map(
-      index => {
+    return indices
+      .filter(index => today[phase][index] < team)
+      .map(index => {
         const raised = today[phase].map((p, at) => (at === index ? team : p));
         const gain = overAllStarts({...today, [phase]: raised}) - chance;
-        return {index, phase, gain};
-      },
-    );
+        return {index, phase, gain, setsInHundred: Math.round(100 * gain)};
+      });
   });
   return {
     chance,
     gains: orderBy(
-      gains.filter(({gain}) => gain >= MIN_VISIBLE_GAP),
+      gains.filter(({setsInHundred}) => setsInHundred > 0),
       'gain',
       'desc',
     ),

@@ -17,6 +17,8 @@ export interface MatchLabel extends Pick<
   'id' | 'opponent' | 'date'
 > {
   roster: Roster;
+  /** Attacks that stayed in play were tagged too. */
+  attacksTagged: boolean;
 }
 
 export interface Run {
@@ -82,8 +84,8 @@ export function ralliesByRotation({rallies}: MatchSet): Rally[][] {
 export function digestMatch(record: MatchRecord): SetDigest[] {
   const {id, opponent, date} = record;
   const replayed = replay(record);
-  const match = {id, opponent, date, roster: replayed.roster};
   const attacksTagged = hasAttacksInPlay(replayed.rallies);
+  const match = {id, opponent, date, roster: replayed.roster, attacksTagged};
   const servesRated = hasServeTags(replayed.rallies);
   return replayed.sets
     .filter(set => set.rallies.length > 0)

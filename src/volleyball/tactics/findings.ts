@@ -117,3 +117,8 @@ export function fewestRallies(totals: readonly PointTotals[]): number {
     ...totals.flatMap(({served, received}) => [served, received]),
   );
 }
+
+/** Whether having no finding says anything about the rotations. */
+export function canCompare(totals: readonly PointTotals[]): boolean {
+  return fewestRallies(totals) >= MIN_RALLIES;
+}

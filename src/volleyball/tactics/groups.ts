@@ -118,6 +118,20 @@ export function groupingFor(
   return chosen ?? (isOneMatch ? 'rotation' : 'setterZone');
 }
 
+/** The same sets, grouped so that each group is one formation. Null if neither grouping does that. */
+export function unmixed(
+  breakdown: Breakdown,
+  grouping: Grouping,
+): {breakdown: Breakdown; grouping: Grouping} | null {
+  const {sets} = breakdown;
+  if (grouping === 'setterZone' || !startsDiffer(sets)) {
+    return {breakdown, grouping};
+  }
+  return hasSetter(sets)
+    ? {breakdown: breakDown(sets, PLACINGS.setterZone), grouping: 'setterZone'}
+    : null;
+}
+
 export function pointsOf({groups}: Breakdown): PointTotals[] {
   return groups.map(({points}) => points);
 }

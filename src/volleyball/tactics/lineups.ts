@@ -1,4 +1,8 @@
-import {leadSetterZone, type LineupDraft} from '../lineup/plan';
+import countBy from 'lodash/countBy';
+import sortBy from 'lodash/sortBy';
+
+import {leadSetterZone, type Lineup, type LineupDraft} from '../lineup/plan';
+import type {MatchSummary} from '../match/summary';
 import type {Rate} from '../stats/rate';
 import type {Roster} from '../team';
 import {differClearly, gapBetween} from './confidence';
@@ -7,7 +11,6 @@ import type {SetDigest} from './digest';
 import {
   breakDown,
   byFormationOf,
-  hasSetter,
   PLACINGS,
   type Breakdown,
   type Grouping,
@@ -37,21 +40,45 @@ export interface Edge {
 
 export interface LineupComparison {
   grouping: Grouping;
-  records: Breakdown[];
+  records: (Breakdown & Pick<Lineup, 'id' | 'name'>)[];
   edges: Edge[];
 }
 
-/** By setter zone where both have a setter, since that sets like beside like. */
+/** The given lineup, if any, and then those that have started the most sets. */
+export function likeliestPair(
+  lineups: readonly Lineup[],
+  matches: readonly MatchSummary[],
+  firstId?: string,
+): Lineup[] {
+  const played = new Map(
+    Object.entries(
+      countBy(
+        matches.flatMap(({sets}) => sets),
+        'lineupId',
+      ),
+    ),
+  );
+  return sortBy(lineups, [
+    ({id}) => id !== firstId,
+    ({id}) => -(played.get(id) ?? 0),
+  ]).slice(0, 2);
+}
+
+/** By setter zone if every set had a setter, since that puts like beside like. */
 export function compareLineups(
-  pair: readonly {lineup: LineupDraft; sets: readonly SetDigest[]}[],
+  sets: readonly SetDigest[],
+  pair: readonly Lineup[],
   roster: Roster,
 ): LineupComparison {
-  const bySetter = pair.every(({sets}) => hasSetter(sets));
-  const records = pair.map(({lineup, sets}) =>
-    bySetter
-      ? breakDown(sets, PLACINGS.setterZone)
-      : lineupRecord(sets, lineup, roster),
-  );
+  const played = pair.map(({id}) => sets.filter(set => set.lineup?.id === id));
+  const bySetter = played.flat().every(set => set.startSetterZone !== null);
+  const records = pair.map((lineup, at) => ({
+    id: lineup.id,
+    name: lineup.name,
+    ...(bySetter
+      ? breakDown(played[at], PLACINGS.setterZone)
+      : lineupRecord(played[at], lineup, roster)),
+  }));
   const edges = PHASES.flatMap(phase => {
     const rates = records.map(({team}) => PHASE_RATES[phase](team.points));
     const better = gapBetween(rates[0], rates[1]) > 0 ? 0 : 1;

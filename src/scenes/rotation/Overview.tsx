@@ -1,0 +1,42 @@
+import type {ReactNode} from 'react';
+
+import {SmallCourt} from 'components/Court/SmallCourt';
+import {Footnote} from 'components/ExplainedPanel';
+import {Row, Stack} from 'components/Layout';
+import {Panel} from 'components/Panel';
+import {Text} from 'components/Text';
+import {t} from 'i18n';
+import {playerLabel} from 'i18n/players';
+import {ralliesIn} from 'volleyball/tactics/counts';
+import {playerIn} from 'volleyball/team';
+
+import type {RotationProps} from './useRotation';
+
+const COURT_WIDTH = 126;
+
+export function Overview({
+  breakdown: {roster},
+  group: {points},
+  court,
+}: RotationProps): ReactNode {
+  const total = ralliesIn(points);
+  const player = playerLabel(playerIn(roster, court.onCourt[0]));
+  return (
+    <Panel>
+      <Row gap="md">
+        <SmallCourt zones={court.onCourt} roster={roster} width={COURT_WIDTH} />
+        <Stack gap="xs" fill>
+          <Text variant="title">{t('tactics.wonLost', points)}</Text>
+          {court.showsServer && (
+            <Footnote>{t('tactics.rotation.serves', {player})}</Footnote>
+          )}
+          {court.rallies < total && (
+            <Footnote>
+              {t('tactics.rotation.usualSix', {count: court.rallies, total})}
+            </Footnote>
+          )}
+        </Stack>
+      </Row>
+    </Panel>
+  );
+}
