@@ -5,26 +5,22 @@ import {SkillTable} from 'components/SkillTable';
 import {Text} from 'components/Text';
 import {t} from 'i18n';
 import {playerLabel} from 'i18n/players';
-import type {ReplayedMatch} from 'volleyball/match/replayed';
+import type {MatchRecord} from 'volleyball/match/record';
+import {replay} from 'volleyball/match/replay';
+import {matchFigures} from 'volleyball/stats/comparison';
 import {SKILLS, type Skill} from 'volleyball/stats/playerFigures';
-import {
-  hasAttacksInPlay,
-  hasServeTags,
-  playerLines,
-} from 'volleyball/stats/playerTotals';
+import {hasServeTags} from 'volleyball/stats/playerTotals';
 
-export function Players({match}: {match: ReplayedMatch}): ReactNode {
-  const rows = playerLines(match).map(({player, totals}) => ({
+export function Players({record}: {record: MatchRecord}): ReactNode {
+  const {players, lacksAttacksInPlay} = matchFigures(record);
+  const rows = players.map(({player, totals}) => ({
     key: player.id,
     name: playerLabel(player),
     totals,
   }));
   const cautions: Partial<Record<Skill, string | false>> = {
-    attack:
-      rows.some(({totals}) => totals.attacks > 0) &&
-      !hasAttacksInPlay(match.rallies) &&
-      t('report.noAttackInPlay'),
-    serve: !hasServeTags(match.rallies) && t('report.noServeTag'),
+    attack: lacksAttacksInPlay && t('report.noAttackInPlay'),
+    serve: !hasServeTags(replay(record).rallies) && t('report.noServeTag'),
   };
   return SKILLS.map(skill => (
     <Panel key={skill} title={t(`report.skill.${skill}`)}>

@@ -7,6 +7,7 @@ import {Text} from 'components/Text';
 import {t} from 'i18n';
 import {formatDay} from 'i18n/days';
 import {dotted, formatScore} from 'i18n/figures';
+import {resultOf} from 'volleyball/history';
 import type {MatchRecord} from 'volleyball/match/record';
 import {replay} from 'volleyball/match/replay';
 import type {MatchSet} from 'volleyball/match/replayed';
@@ -42,8 +43,9 @@ function SetScore({set}: {set: MatchSet}): ReactNode {
 
 export function Result({record}: {record: MatchRecord}): ReactNode {
   const {teamName: team, opponent, date, bestOf} = record;
-  const {winner, setsWon, sets} = replay(record);
-  const result = winner ?? (record.abandoned ? 'abandoned' : 'live');
+  const match = replay(record);
+  const {setsWon, sets} = match;
+  const result = resultOf(match);
   return (
     <Panel>
       <Row gap="md">

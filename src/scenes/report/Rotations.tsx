@@ -14,7 +14,7 @@ import {
   sumPointTotals,
   type PointTotals,
 } from 'volleyball/stats/pointTotals';
-import {startedDifferently} from 'volleyball/stats/setStarts';
+import {startsDiffer} from 'volleyball/tactics/groups';
 
 function ratesRow(name: string, totals: PointTotals): TableRow {
   return {
@@ -30,10 +30,11 @@ function ratesRow(name: string, totals: PointTotals): TableRow {
 
 export function Rotations({match}: {match: ReplayedMatch}): ReactNode {
   const rotations = rotationTotals(match.rallies);
+  const playedSets = match.sets.filter(({rallies}) => rallies.length > 0);
   return (
     <Panel title={t('report.rotations.title')} aside={<WonLostLegend />}>
       <RotationChart totals={rotations} />
-      {startedDifferently(match.sets) && (
+      {startsDiffer(playedSets) && (
         <Text variant="caption" tone="warning">
           {t('report.rotations.mixed')}
         </Text>

@@ -4,7 +4,8 @@ import {Button} from 'components/Button';
 import {ConfirmSheet} from 'components/ConfirmSheet';
 import {Text} from 'components/Text';
 import {t} from 'i18n';
-import {dotted, formatScore} from 'i18n/figures';
+import {dotted} from 'i18n/figures';
+import {rallyInWords} from 'i18n/rallies';
 import type {ReplayedMatch} from 'volleyball/match/replayed';
 
 interface UndoLastRallyProps {
@@ -37,7 +38,7 @@ export function UndoLastRally({match, onUndo}: UndoLastRallyProps): ReactNode {
           <Text variant="label">
             {dotted(
               t('common.set', {number: match.sets.length}),
-              formatScore(rally.scoreUs, rally.scoreThem),
+              rallyInWords(rally, match.roster),
             )}
           </Text>
         </ConfirmSheet>

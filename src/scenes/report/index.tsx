@@ -58,7 +58,7 @@ function Report({record}: ReportProps): ReactNode {
               <Rotations match={match} />
             </>
           }
-          second={<Players match={match} />}
+          second={<Players record={record} />}
         />
       )}
     </Screen>

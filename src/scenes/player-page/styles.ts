@@ -1,0 +1,5 @@
+import {makeStyles} from 'theme';
+
+export const useStyles = makeStyles(({space}) => ({
+  header: {paddingBottom: space.md},
+}));
