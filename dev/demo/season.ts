@@ -23,7 +23,7 @@ const SETTER = shirt(3);
 /** With the setter here the team passes badly, for the findings to discover. */
 export const WEAK_SETTER_ZONE = 4;
 
-const CHANCES = {sideOut: 0.64, weakSideOut: 0.4, breakPoint: 0.43};
+const CHANCES = {sideOut: 0.66, weakSideOut: 0.42, breakPoint: 0.42};
 const START_TURNS = [0, 0, 0, 1, 5, 2];
 const RUN_BEFORE_TIMEOUT = 4;
 const TIMEOUTS_PER_SET = 2;
@@ -78,11 +78,14 @@ function inventRally(
 
 /** What the benches do before the next rally. */
 function inventStoppages(
-  {rallies, timeouts}: MatchSet,
+  {rallies, timeouts, court}: MatchSet,
   random: Random,
 ): MatchEvent[] {
   const events: MatchEvent[] = CHANGES.filter(
-    ({afterRallies}) => afterRallies === rallies.length && random.chance(0.5),
+    ({outId, afterRallies}) =>
+      afterRallies === rallies.length &&
+      court.zones.includes(outId) &&
+      random.chance(0.5),
   ).map(({outId, inId}) => ({type: 'substitution', outId, inId}));
 
   const sinceTimeout = rallies.slice(timeouts.at(-1)?.afterRallySeq);

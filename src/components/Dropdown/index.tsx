@@ -1,14 +1,16 @@
 import isEqual from 'lodash/isEqual';
-import {useState, type ReactNode} from 'react';
+import {useState, type ComponentProps, type ReactNode} from 'react';
 
 import {Chip} from 'components/Chip';
-import {Options, type Option} from 'components/Choice';
+import {Choice, Options, type Option} from 'components/Choice';
 import {Sheet} from 'components/Sheet';
 import {t} from 'i18n';
 
 interface DropdownProps<Value> {
   title: string;
   options: readonly Option<Value>[];
+  /** Further options, under a label of their own. */
+  more?: {label: string; options: readonly Option<Value>[]};
   value: Value;
   onChange(value: Value): void;
   /** Shown under the options. */
@@ -19,13 +21,29 @@ interface DropdownProps<Value> {
 export function Dropdown<Value>({
   title,
   options,
+  more,
   value,
   onChange,
   children,
 }: DropdownProps<Value>): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
-  const chosenAt = options.findIndex(option => isEqual(option.value, value));
-  const label = options[chosenAt]?.label ?? title;
+  const chosen = options
+    .concat(more?.options ?? [])
+    .find(option => isEqual(option.value, value));
+  const label = chosen?.label ?? title;
+
+  // Values may be objects, so the chips go by their place in the list.
+  const listing = (
+    listed: readonly Option<Value>[],
+  ): Omit<ComponentProps<typeof Options<number>>, 'label'> => ({
+    options: listed.map((option, at) => ({...option, value: at})),
+    value: chosen && listed.indexOf(chosen),
+    onChange(at) {
+      setIsOpen(false);
+      onChange(listed[at].value);
+    },
+  });
+
   return (
     <>
       <Chip
@@ -36,15 +54,10 @@ export function Dropdown<Value>({
       />
       {isOpen && (
         <Sheet title={title} onClose={() => setIsOpen(false)}>
-          <Options
-            label={title}
-            options={options.map((option, at) => ({...option, value: at}))}
-            value={chosenAt}
-            onChange={at => {
-              setIsOpen(false);
-              onChange(options[at].value);
-            }}
-          />
+          {options.length > 0 && (
+            <Options label={title} {...listing(options)} />
+          )}
+          {more && <Choice label={more.label} {...listing(more.options)} />}
           {children}
         </Sheet>
       )}

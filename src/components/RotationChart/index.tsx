@@ -16,6 +16,9 @@ const GROUP_PERCENT = 100 / ROTATIONS.length;
 const BAR_PERCENT = GROUP_PERCENT * 0.37;
 const BAR_OFFSET = GROUP_PERCENT * 0.21;
 
+/** Longer counts would run into their neighbours. */
+const MAX_LABELLED = 999;
+
 const styles = StyleSheet.create({
   swatch: {width: 10, height: 10, borderRadius: 2},
 });
@@ -70,7 +73,7 @@ export function RotationChart({
         y={y}
         fill={fill}
         fontFamily={fonts.bold}
-        fontSize={Math.min(13, 34 / text.length)}
+        fontSize={Math.min(13, 32 / text.length)}
         textAnchor="middle">
         {text}
       </SvgText>
@@ -89,7 +92,8 @@ export function RotationChart({
           rx={Math.min(4, size / 2)}
           fill={fill}
         />
-        {label(String(count), x, baseline - size - 5, colors.text)}
+        {scale <= MAX_LABELLED &&
+          label(String(count), x, baseline - size - 5, colors.text)}
       </G>
     );
   }

@@ -9,13 +9,14 @@ import {Touchable} from 'components/Touchable';
 import {t} from 'i18n';
 import {formatScore, formatSigned, NO_VALUE} from 'i18n/figures';
 import {groupNames, phaseInWords} from 'i18n/tactics';
+import {useTheme} from 'theme';
 import type {ColorName} from 'theme/colors';
 import type {PointTotals} from 'volleyball/stats/pointTotals';
 import {PHASE_RATES, PHASES, ralliesIn} from 'volleyball/tactics/counts';
 import type {Grouping} from 'volleyball/tactics/groups';
 import type {PlayerId, Roster} from 'volleyball/team';
 
-import {ARROW_SIZE, COURT_WIDTH, useStyles} from './styles';
+import {ARROW_SIZE, courtWidth, useStyles} from './styles';
 
 export interface RotationRow {
   points: PointTotals;
@@ -101,6 +102,7 @@ export function RotationTable({
   onOpen,
 }: RotationTableProps): ReactNode {
   const styles = useStyles();
+  const {isTablet} = useTheme();
   const names = groupNames(grouping);
   const ruledRow = [styles.row, styles.ruled];
   const noArrow = onOpen && <View style={styles.arrow} />;
@@ -117,7 +119,7 @@ export function RotationTable({
           <SmallCourt
             zones={court?.onCourt ?? []}
             roster={roster}
-            width={COURT_WIDTH}
+            width={courtWidth(isTablet)}
           />
         </View>
         <Figures points={points} />

@@ -1,10 +1,12 @@
 import {makeStyles} from 'theme';
 
-export const COURT_WIDTH = 74;
 export const ARROW_SIZE = 14;
-const NAME_WIDTH = 28;
 
-export const useStyles = makeStyles(({colors, space}) => ({
+export function courtWidth(isTablet: boolean): number {
+  return isTablet ? 87 : 72;
+}
+
+export const useStyles = makeStyles(({colors, space, textSize, isTablet}) => ({
   row: {flexDirection: 'row', alignItems: 'center', paddingVertical: space.xs},
   ruled: {
     paddingVertical: space.sm,
@@ -15,7 +17,7 @@ export const useStyles = makeStyles(({colors, space}) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    width: NAME_WIDTH + COURT_WIDTH,
+    width: 1.8 * textSize.body + courtWidth(isTablet),
   },
   figure: {flex: 1},
   arrow: {width: ARROW_SIZE},

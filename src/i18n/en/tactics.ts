@@ -8,7 +8,7 @@ export const tactics = {
   matches: {one: '1 match', other: '%{count} matches'},
   sets: {one: '1 set', other: '%{count} sets'},
   rallies: {one: '1 rally', other: '%{count} rallies'},
-  wonLost: '%{won} won, %{lost} lost',
+  wonLost: '%{won}\u00a0won, %{lost}\u00a0lost',
   days: '%{from} to %{to}',
   measure: 'Measure',
   team: 'Team',
@@ -43,6 +43,7 @@ export const tactics = {
     all: 'All matches',
     last: 'Last %{count} matches',
     dates: 'Between dates',
+    oneMatch: 'One match',
     olderMatches: 'For an older match, open its report from History.',
     set: 'Set',
     allSets: 'All sets',
@@ -143,8 +144,9 @@ export const tactics = {
     any: 'Where you start hardly matters',
     withPlayer: 'Start with %{player} in zone 1',
     inGroup: {
-      us: 'Serving, start %{where}.',
-      them: 'Receiving, start %{where}.',
+      us: 'Serving, start %{where}',
+      them: 'Receiving, start %{where}',
+      either: 'Start %{where}',
     },
     best: 'best',
     spread: {
@@ -248,6 +250,7 @@ export const tactics = {
     later: {one: 'Last match', other: 'Last %{count} matches'},
     rallies: 'The rallies',
     rallyMatch: 'Match',
+    olderMatches: 'For older matches, go back and choose their dates.',
     rallyFilter: 'Rallies shown',
     noSuchRallies: 'None in this match.',
     showMore: 'Show all %{count}',
@@ -384,7 +387,8 @@ export const tactics = {
     },
     pass: {
       name: 'Pass',
-      meaning: 'A player’s average pass grade, from 0 (error) to 3 (perfect).',
+      meaning:
+        'A player’s average grade, from 0 (error) to 3 (perfect): the grades added up, over the passes.',
     },
     serve: {
       name: 'Serve',

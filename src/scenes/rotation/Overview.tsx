@@ -6,7 +6,9 @@ import {Row, Stack} from 'components/Layout';
 import {Panel} from 'components/Panel';
 import {Text} from 'components/Text';
 import {t} from 'i18n';
+import {dotted} from 'i18n/figures';
 import {playerLabel} from 'i18n/players';
+import {extentOf} from 'i18n/tactics';
 import {ralliesIn} from 'volleyball/tactics/counts';
 import {playerIn} from 'volleyball/team';
 
@@ -15,10 +17,12 @@ import type {RotationProps} from './useRotation';
 const COURT_WIDTH = 126;
 
 export function Overview({
-  breakdown: {roster},
+  breakdown,
   group: {points},
   court,
 }: RotationProps): ReactNode {
+  const {roster} = breakdown;
+  const {matches, sets} = extentOf(breakdown);
   const total = ralliesIn(points);
   const player = playerLabel(playerIn(roster, court.onCourt[0]));
   return (
@@ -27,6 +31,7 @@ export function Overview({
         <SmallCourt zones={court.onCourt} roster={roster} width={COURT_WIDTH} />
         <Stack gap="xs" fill>
           <Text variant="title">{t('tactics.wonLost', points)}</Text>
+          <Footnote>{dotted(matches, sets)}</Footnote>
           {court.showsServer && (
             <Footnote>{t('tactics.rotation.serves', {player})}</Footnote>
           )}

@@ -4,6 +4,7 @@ import {ExplainedPanel, Footnote} from 'components/ExplainedPanel';
 import {figureCell} from 'components/SkillTable/figures';
 import {Table} from 'components/Table';
 import {t} from 'i18n';
+import {NO_VALUE} from 'i18n/figures';
 import {playerLabel} from 'i18n/players';
 import {overstatesAttack, playerLinesIn} from 'volleyball/tactics/detail';
 
@@ -36,7 +37,11 @@ export function Players({breakdown, group}: RotationProps): ReactNode {
             key: player.id,
             cells: [
               playerLabel(player),
-              ...FIGURES.map(name => figureCell(totals, name)),
+              ...FIGURES.map(name =>
+                name === 'attackErrors' && totals.attacks === 0
+                  ? NO_VALUE
+                  : figureCell(totals, name),
+              ),
             ],
           }))}
         />

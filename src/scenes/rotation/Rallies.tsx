@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useMemo, useState, type ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 
 import {Button} from 'components/Button';
 import {Options} from 'components/Choice';
@@ -26,6 +26,7 @@ import {useStyles} from './styles';
 import type {RotationProps} from './useRotation';
 
 const FIRST_RALLIES = 5;
+const MATCHES_OFFERED = 40;
 const WINNERS = ['them', 'us'] as const;
 
 interface ListedRally {
@@ -44,11 +45,7 @@ export function Rallies({
   const [chosenId, setChosenId] = useState<string>();
   const [winner, setWinner] = useState<Side>('them');
   const [showsAll, setShowsAll] = useState(false);
-  const matches = useMemo(() => matchesOf(breakdown.sets), [breakdown]);
-  const matchOptions = useMemo(
-    () => matches.map(match => ({value: match.id, label: matchName(match)})),
-    [matches],
-  );
+  const matches = matchesOf(breakdown.sets);
   const {id: matchId, roster} =
     matches.find(({id}) => id === chosenId) ?? matches[0];
   const listed = useReplayedSets(matchId, breakdown.sets)?.flatMap(set =>
@@ -98,10 +95,15 @@ export function Rallies({
         {matches.length > 1 && (
           <Dropdown
             title={t('tactics.rotation.rallyMatch')}
-            options={matchOptions}
+            options={matches
+              .slice(0, MATCHES_OFFERED)
+              .map(match => ({value: match.id, label: matchName(match)}))}
             value={matchId}
-            onChange={setChosenId}
-          />
+            onChange={setChosenId}>
+            {matches.length > MATCHES_OFFERED && (
+              <Footnote>{t('tactics.rotation.olderMatches')}</Footnote>
+            )}
+          </Dropdown>
         )}
       </Row>
       {listed ? (

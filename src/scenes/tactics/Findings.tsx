@@ -45,9 +45,8 @@ export function Findings({
           </Text>
           <Icon name="chevron-right" size={16} tone="muted" />
         </Row>
-        <Footnote>
-          {counts} {cause}
-        </Footnote>
+        <Footnote>{counts}</Footnote>
+        {cause !== null && <Footnote>{cause}</Footnote>}
         <Row gap="xs">
           <Icon
             name={isClear ? 'badge-check' : 'hourglass'}

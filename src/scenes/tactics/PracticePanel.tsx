@@ -74,8 +74,8 @@ export function PracticePanel({breakdown, grouping}: AnalysisProps): ReactNode {
             })
           : t('tactics.start.tooFew')}
       </Text>
-      {worth && isThin(totals) && <RoughGuess />}
       {worth?.gains.slice(0, GAINS_SHOWN).map(renderGain)}
+      {worth && isThin(totals) && <RoughGuess />}
     </ExplainedPanel>
   );
 }

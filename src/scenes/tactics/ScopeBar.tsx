@@ -30,7 +30,8 @@ export function ScopeBar({tactics, openedMatchId}: ScopeBarProps): ReactNode {
       <Row wrap>
         <Dropdown
           title={t('tactics.scope.period')}
-          options={options.periods}
+          options={options.spans}
+          more={{label: t('tactics.scope.oneMatch'), options: options.matches}}
           value={
             period.kind === 'match'
               ? {kind: 'match', matchId: period.matchId}

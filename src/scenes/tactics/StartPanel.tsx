@@ -23,13 +23,17 @@ function Starts({breakdown, grouping}: AnalysisProps): ReactNode {
   const {chances, choices, toss} = outlook;
   const names = groupNames(grouping);
   const mattering = SIDES.filter(side => choices[side].matters);
-  const advice = mattering.map(side =>
-    t(`tactics.start.inGroup.${side}`, names[choices[side].best]),
-  );
+  const isOneAnswer =
+    mattering.length === SIDES.length && choices.us.best === choices.them.best;
+  const advice = isOneAnswer
+    ? [t('tactics.start.inGroup.either', names[choices.us.best])]
+    : mattering.map(side =>
+        t(`tactics.start.inGroup.${side}`, names[choices[side].best]),
+      );
   return (
     <>
       <ForecastVerdict
-        headline={advice.join(' ') || t('tactics.start.any')}
+        headline={advice.join('\n') || t('tactics.start.any')}
         outlook={outlook}
         firstServe={mattering.length === 1 ? mattering[0] : (toss ?? 'us')}
       />

@@ -19,7 +19,8 @@ const LAST_COUNTS = [3, 5, 10];
 const SINGLE_MATCHES = 6;
 
 interface ScopeOptions {
-  periods: Option<Period>[];
+  spans: Option<Period>[];
+  matches: Option<Period>[];
   sets: Option<number | undefined>[];
   lineups: Option<string | undefined>[];
   opponents: Option<string | undefined>[];
@@ -71,13 +72,11 @@ export function useScopeOptions(
     // A lineup that has since been deleted is known only from its sets.
     const lineups = [...saved, ...sets.flatMap(({lineup}) => lineup ?? [])];
     return {
-      periods: [
-        ...spansOf(finished, period),
-        ...uniqBy(singles, 'id').map((match): Option<Period> => ({
-          value: {kind: 'match', matchId: match.id},
-          label: matchName(match),
-        })),
-      ],
+      spans: spansOf(finished, period),
+      matches: uniqBy(singles, 'id').map(match => ({
+        value: {kind: 'match', matchId: match.id},
+        label: matchName(match),
+      })),
       sets: [
         {value: undefined, label: t('tactics.scope.allSets')},
         ...(period.kind === 'match' ? sets : []).map(({number}) => ({

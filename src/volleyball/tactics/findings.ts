@@ -37,23 +37,27 @@ export interface Contrast {
   isWeak: boolean;
   /** False while luck could explain the gap. */
   isClear: boolean;
+  /** Large enough for a hint. */
+  isNotable: boolean;
 }
 
 export interface Finding extends Contrast {
   cause: Cause | null;
 }
 
-function evidence({here, elsewhere}: Contrast): number {
+function evidence({
+  here,
+  elsewhere,
+}: Pick<Contrast, 'here' | 'elsewhere'>): number {
   return Math.abs(zScore(here, elsewhere));
 }
 
-function isWorthAHint(contrast: Contrast): boolean {
-  const {here, elsewhere} = contrast;
+function isWorthAHint(here: Rate, other: Rate): boolean {
   return (
     here.total >= MIN_RALLIES &&
-    elsewhere.total >= MIN_CLEAR_RALLIES &&
-    Math.abs(gapBetween(here, elsewhere)) >= MIN_GAP &&
-    evidence(contrast) >= MIN_Z
+    other.total >= MIN_CLEAR_RALLIES &&
+    Math.abs(gapBetween(here, other)) >= MIN_GAP &&
+    Math.abs(zScore(here, other)) >= MIN_Z
   );
 }
 
@@ -65,23 +69,36 @@ export function contrastsIn(
   const rates = totals.map(PHASE_RATES[phase]);
   const without = (indices: readonly number[]): Rate =>
     sumRates(rates.filter((_, at) => !indices.includes(at)));
-  const contrasts = rates.map((here, index): Contrast => {
+  const gaps = rates.map((here, index) => {
     const elsewhere = without([index]);
-    const isWeak = gapBetween(here, elsewhere) < 0;
-    return {index, phase, here, elsewhere, isWeak, isClear: false};
+    return {
+      index,
+      phase,
+      here,
+      elsewhere,
+      isWeak: gapBetween(here, elsewhere) < 0,
+    };
   });
-  for (const contrast of orderBy(contrasts, evidence, 'desc')) {
-    // One very weak rotation must not make five ordinary ones look strong.
-    const opposites = contrasts
-      .filter(({isClear, isWeak}) => isClear && isWeak !== contrast.isWeak)
-      .map(({index}) => index);
-    const rest = without([contrast.index, ...opposites]);
-    contrast.isClear =
-      differClearly(contrast.here, contrast.elsewhere, CLEAR_Z) &&
-      differClearly(contrast.here, rest, CLEAR_Z) &&
-      gapBetween(contrast.here, rest) < 0 === contrast.isWeak;
-  }
-  return contrasts;
+  const outliers = gaps.filter(gap =>
+    differClearly(gap.here, gap.elsewhere, CLEAR_Z),
+  );
+
+  return gaps.map(gap => {
+    // One or two very weak rotations must not make the ordinary ones look strong.
+    const opposites = outliers.filter(({isWeak}) => isWeak !== gap.isWeak);
+    const skewing = opposites.filter(
+      other => opposites.length <= 2 && evidence(other) > evidence(gap),
+    );
+    const ordinary = without([gap, ...skewing].map(({index}) => index));
+    const holds = (test: (other: Rate) => boolean): boolean =>
+      gapBetween(gap.here, ordinary) < 0 === gap.isWeak &&
+      [gap.elsewhere, ordinary].every(test);
+    return {
+      ...gap,
+      isClear: holds(other => differClearly(gap.here, other, CLEAR_Z)),
+      isNotable: holds(other => isWorthAHint(gap.here, other)),
+    };
+  });
 }
 
 /** Every clear contrast, and where there is none, the strongest hint each way. */
@@ -91,7 +108,11 @@ function notable(contrasts: readonly Contrast[]): Contrast[] {
     const clear = alike.filter(({isClear}) => isClear);
     return clear.length > 0
       ? clear
-      : orderBy(alike.filter(isWorthAHint), evidence, 'desc').slice(0, 1);
+      : orderBy(
+          alike.filter(({isNotable}) => isNotable),
+          evidence,
+          'desc',
+        ).slice(0, 1);
   });
 }
 
