@@ -1,5 +1,93 @@
 import type {ReactNode} from 'react';
 
-export function NextSetScene(): ReactNode {
-  return null;
+import {Button, IconButton} from 'components/Button';
+import {Choice} from 'components/Choice';
+import {CourtPanes} from 'components/CourtPanes';
+import {LineupBoard} from 'components/LineupBoard';
+import {LineupPlans} from 'components/LineupPlans';
+import {MatchGate} from 'components/MatchGate';
+import {Notice} from 'components/Notice';
+import {Screen} from 'components/Screen';
+import {Text} from 'components/Text';
+import {t} from 'i18n';
+import {FirstServeChoice} from 'scenes/match-setup/FirstServeChoice';
+import type {SceneProps} from 'scenes/routes';
+import type {MatchRecord} from 'volleyball/match/record';
+import {targetOfSet} from 'volleyball/scoring';
+
+import {useNextSet} from './useNextSet';
+
+interface NextSetFormProps {
+  record: MatchRecord;
+  navigation: SceneProps<'NextSet'>['navigation'];
+}
+
+function NextSetForm({record, navigation}: NextSetFormProps): ReactNode {
+  const next = useNextSet(record, navigation);
+  const {number, draft, refusal} = next;
+  const target = targetOfSet(record.bestOf, number);
+
+  const choices = (
+    <>
+      {next.isDeciding && (
+        <Text variant="label">{t('setup.nextSet.toss', {target})}</Text>
+      )}
+      <FirstServeChoice value={next.firstServe} onChange={next.chooseServe} />
+      <Choice
+        label={t('setup.lineup')}
+        options={[
+          {
+            value: null,
+            label: t('setup.nextSet.asBefore', {number: number - 1}),
+          },
+          ...next.lineups.map(({id, name}) => ({value: id, label: name})),
+        ]}
+        value={next.lineupId}
+        onChange={next.chooseLineup}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      wide
+      title={t('common.set', {number})}
+      actions={
+        <IconButton
+          icon="undo-2"
+          label={t('lineup.editor.undo')}
+          disabled={!draft.canUndo}
+          onPress={draft.undo}
+        />
+      }
+      footer={
+        <>
+          {refusal !== null && <Notice message={refusal} />}
+          <Button
+            kind="main"
+            label={t('setup.nextSet.start')}
+            onPress={next.start}
+          />
+        </>
+      }>
+      <CourtPanes picker={choices} court={<LineupBoard {...draft.board} />}>
+        <Text variant="caption" tone="muted">
+          {t('setup.thisSetOnly')}
+        </Text>
+        <LineupPlans {...draft.board} />
+      </CourtPanes>
+      {next.leaveQuestion}
+    </Screen>
+  );
+}
+
+export function NextSetScene({
+  navigation,
+  route,
+}: SceneProps<'NextSet'>): ReactNode {
+  return (
+    <MatchGate matchId={route.params.matchId} title={t('setup.nextSet.title')}>
+      {record => <NextSetForm record={record} navigation={navigation} />}
+    </MatchGate>
+  );
 }
