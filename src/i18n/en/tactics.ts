@@ -125,6 +125,7 @@ export const tactics = {
     },
     timeoutBy: {us: 'ours at %{score}', them: 'theirs at %{score}'},
     substituted: '%{on} for %{off} at %{score}',
+    many: '%{count}, listed in the rally log',
     timeouts: 'Timeouts',
     substitutions: 'Substitutions',
     bands: {
@@ -162,7 +163,7 @@ export const tactics = {
     toss: {
       us: 'If you win the toss, serve: %{us} against %{them} receiving.',
       them: 'If you win the toss, receive: %{them} against %{us} serving.',
-      either: 'The toss hardly matters: %{us} serving, %{them} receiving.',
+      either: 'At the toss, serving and receiving are about equally good.',
     },
     inZoneOne: 'In zone 1',
     liberoInFront: 'Puts the libero in the front row',
@@ -172,7 +173,7 @@ export const tactics = {
     basis:
       'For a set to %{target}, from %{rallies} in %{matches}. It knows nothing of the opponent’s rotations.',
     tooFew:
-      'Too few rallies to work this out yet. About one recorded set is enough to begin.',
+      'Too few rallies to work this out yet. It usually takes a whole set.',
     tooFewForLineup:
       'Too few rallies have been recorded with this lineup. Advice appears after about one set.',
     mixed:
@@ -193,6 +194,7 @@ export const tactics = {
   rotation: {
     choose: 'Rotation shown',
     serves: '%{player} serves',
+    servesMost: '%{player} served most',
     usualSix: 'These six played %{count} of its %{total} rallies.',
     unplayed: 'No rallies in this rotation',
     unplayedHint: 'Choose another one above, or go back and add more matches.',
@@ -203,7 +205,10 @@ export const tactics = {
     verdict: {
       weak: 'Clearly below the other rotations.',
       strong: 'Clearly above the other rotations.',
-      unsure: 'No clear difference from the other rotations.',
+      low: 'Below the other rotations so far, but this could be luck.',
+      high: 'Above the other rotations so far, but this could be luck.',
+      level: 'No clear difference from the other rotations.',
+      tooFew: 'Too few rallies to compare with the other rotations.',
     },
     worth: {
       clear: 'Reaching the team’s rate would add about %{sets} won in 100.',
@@ -233,6 +238,8 @@ export const tactics = {
       us: 'No tag says how %{count} of %{total} (%{percent}) ended.',
       them: 'No tag says how %{count} of %{total} (%{percent}) ended. The opponent’s kills have no tag, so they count here.',
     },
+    allUntagged:
+      'Tag how rallies end while you record to see the reasons here.',
     players: 'Players in this rotation',
     player: 'Player',
     column: {

@@ -7,7 +7,7 @@ import {Text} from 'components/Text';
 import {t} from 'i18n';
 import {formatPercent} from 'i18n/figures';
 import {colors} from 'theme/colors';
-import type {Side} from 'volleyball/scoring';
+import {SIDES, type Side} from 'volleyball/scoring';
 import {endingsOf, type RallyCounts} from 'volleyball/tactics/counts';
 
 import {useStyles} from './styles';
@@ -32,6 +32,9 @@ export function Endings({counts, winner}: EndingsProps): ReactNode {
     ...tagged.map(bar => ({...bar, fill: colors[winner]})),
     {ending: 'untagged', count: untagged.count, fill: colors.untagged} as const,
   ].filter(({count}) => count > 0);
+  const isUntagged = SIDES.every(
+    side => endingsOf(counts, side).tagged.length === 0,
+  );
   const longest = Math.max(...bars.map(({count}) => count));
   return (
     <ExplainedPanel
@@ -62,10 +65,12 @@ export function Endings({counts, winner}: EndingsProps): ReactNode {
       )}
       {untagged.count > 0 && (
         <Footnote>
-          {t(`tactics.rotation.untagged.${winner}`, {
-            ...untagged,
-            percent: formatPercent(untagged),
-          })}
+          {isUntagged
+            ? t('tactics.rotation.allUntagged')
+            : t(`tactics.rotation.untagged.${winner}`, {
+                ...untagged,
+                percent: formatPercent(untagged),
+              })}
         </Footnote>
       )}
     </ExplainedPanel>

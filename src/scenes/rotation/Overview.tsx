@@ -10,7 +10,7 @@ import {dotted} from 'i18n/figures';
 import {playerLabel} from 'i18n/players';
 import {extentOf} from 'i18n/tactics';
 import {ralliesIn} from 'volleyball/tactics/counts';
-import {playerIn} from 'volleyball/team';
+import {usualServer} from 'volleyball/tactics/detail';
 
 import type {RotationProps} from './useRotation';
 
@@ -18,13 +18,13 @@ const COURT_WIDTH = 126;
 
 export function Overview({
   breakdown,
-  group: {points},
+  group: {points, spells},
   court,
 }: RotationProps): ReactNode {
   const {roster} = breakdown;
   const {matches, sets} = extentOf(breakdown);
   const total = ralliesIn(points);
-  const player = playerLabel(playerIn(roster, court.onCourt[0]));
+  const server = usualServer(spells, roster);
   return (
     <Panel>
       <Row gap="md">
@@ -32,8 +32,15 @@ export function Overview({
         <Stack gap="xs" fill>
           <Text variant="title">{t('tactics.wonLost', points)}</Text>
           <Footnote>{dotted(matches, sets)}</Footnote>
-          {court.showsServer && (
-            <Footnote>{t('tactics.rotation.serves', {player})}</Footnote>
+          {server && (
+            <Footnote>
+              {t(
+                server.totals.serves < points.served
+                  ? 'tactics.rotation.servesMost'
+                  : 'tactics.rotation.serves',
+                {player: playerLabel(server.player)},
+              )}
+            </Footnote>
           )}
           {court.rallies < total && (
             <Footnote>

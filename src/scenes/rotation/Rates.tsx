@@ -6,18 +6,17 @@ import {Text} from 'components/Text';
 import {t} from 'i18n';
 import {formatCounts, formatPercent, formatRate} from 'i18n/figures';
 import {formatShare} from 'i18n/tactics';
+import {contrastTone} from 'scenes/tactics/styles';
 import {colors} from 'theme/colors';
 import {likelyRange} from 'volleyball/tactics/confidence';
 import {PHASE_RATES, PHASES, type Phase} from 'volleyball/tactics/counts';
 import {practiceWorth} from 'volleyball/tactics/decisions';
-import {contrastsIn} from 'volleyball/tactics/findings';
+import {contrastsIn, verdictOn} from 'volleyball/tactics/findings';
 import {pointsOf} from 'volleyball/tactics/groups';
 
 import {RangeBar} from './RangeBar';
 import {useStyles} from './styles';
 import type {RotationProps} from './useRotation';
-
-const TONES = {weak: 'warning', strong: 'good', unsure: 'themText'} as const;
 
 export function Rates({breakdown, index}: RotationProps): ReactNode {
   const styles = useStyles();
@@ -25,11 +24,11 @@ export function Rates({breakdown, index}: RotationProps): ReactNode {
   const gains = practiceWorth(totals, [index])?.gains;
 
   function renderPhase(phase: Phase): ReactNode {
-    const {here, isClear, isWeak} = contrastsIn(totals, phase)[index];
+    const contrast = contrastsIn(totals, phase)[index];
+    const {here, isClear} = contrast;
     const team = PHASE_RATES[phase](breakdown.team.points);
     const range = likelyRange(here);
-    const leaning = isWeak ? 'weak' : 'strong';
-    const verdict = isClear ? leaning : 'unsure';
+    const tone = contrastTone(contrast);
     const gain = gains?.find(candidate => candidate.phase === phase);
     return (
       <Stack key={phase} gap="xs" style={styles.ruled}>
@@ -54,12 +53,12 @@ export function Rates({breakdown, index}: RotationProps): ReactNode {
             <RangeBar
               value={here.count / here.total}
               range={range}
-              color={colors[TONES[verdict]]}
+              color={colors[tone]}
               mark={team.count / team.total}
               markLabel={t('tactics.rotation.team', {rate: formatRate(team)})}
             />
-            <Text variant="captionBold" tone={TONES[verdict]}>
-              {t(`tactics.rotation.verdict.${verdict}`)}
+            <Text variant="captionBold" tone={tone}>
+              {t(`tactics.rotation.verdict.${verdictOn(contrast)}`)}
             </Text>
           </>
         )}

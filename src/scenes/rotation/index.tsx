@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 
 import {Chip} from 'components/Chip';
+import {Deferred} from 'components/Deferred';
 import {EmptyState} from 'components/EmptyState';
 import {Panes, Row} from 'components/Layout';
 import {ScanStatus} from 'components/ScanStatus';
@@ -52,15 +53,17 @@ export function RotationScene({
               {SIDES.map(side => (
                 <Endings key={side} counts={rotation.group} winner={side} />
               ))}
-              <CloserLook {...rotation} />
+              <Deferred>
+                <CloserLook {...rotation} />
+              </Deferred>
             </>
           }
           second={
-            <>
+            <Deferred>
               <Players {...rotation} />
               <TrendPanel {...rotation} />
               <Rallies {...rotation} />
-            </>
+            </Deferred>
           }
         />
       )}

@@ -1,5 +1,6 @@
 import {memo, type ReactNode} from 'react';
 
+import {Deferred} from 'components/Deferred';
 import {ExplainedPanel, Footnote} from 'components/ExplainedPanel';
 import {Panes} from 'components/Layout';
 import {Panel} from 'components/Panel';
@@ -7,6 +8,7 @@ import {RotationChart, WonLostLegend} from 'components/RotationChart';
 import {RotationTable} from 'components/RotationTable';
 import {t} from 'i18n';
 import {groupNames} from 'i18n/tactics';
+import {useTheme} from 'theme';
 import {matchesOf} from 'volleyball/tactics/digest';
 import {pointsOf} from 'volleyball/tactics/groups';
 
@@ -16,9 +18,12 @@ import {PracticePanel} from './PracticePanel';
 import {StartPanel} from './StartPanel';
 import type {OpenableProps} from './useBreakdown';
 
+const TABLET_CHART_HEIGHT = 240;
+
 export const Analysis = memo(
   ({onOpen, ...analysis}: OpenableProps): ReactNode => {
     const {breakdown, grouping} = analysis;
+    const {isTablet} = useTheme();
     const matches = matchesOf(breakdown.sets);
     return (
       <>
@@ -32,6 +37,7 @@ export const Analysis = memo(
                 <RotationChart
                   totals={pointsOf(breakdown)}
                   groups={groupNames(grouping)}
+                  height={isTablet ? TABLET_CHART_HEIGHT : undefined}
                 />
               </Panel>
             </>
@@ -51,11 +57,15 @@ export const Analysis = memo(
             </ExplainedPanel>
           }
         />
-        {matches.length === 1 && <LeadPanel {...analysis} match={matches[0]} />}
-        <Panes
-          first={<PracticePanel {...analysis} />}
-          second={<StartPanel {...analysis} />}
-        />
+        <Deferred>
+          {matches.length === 1 && (
+            <LeadPanel {...analysis} match={matches[0]} />
+          )}
+          <Panes
+            first={<PracticePanel {...analysis} />}
+            second={<StartPanel {...analysis} />}
+          />
+        </Deferred>
       </>
     );
   },

@@ -18,8 +18,6 @@ import {findingInWords} from './findingInWords';
 import {useStyles} from './styles';
 import type {OpenableProps} from './useBreakdown';
 
-const TONES = {weak: 'warning', strong: 'good'} as const;
-
 export function Findings({
   breakdown,
   grouping,
@@ -32,12 +30,11 @@ export function Findings({
   function renderFinding(finding: Finding): ReactNode {
     const {claim, counts, cause, certainty} = findingInWords(finding, grouping);
     const {index, isWeak, isClear} = finding;
-    const leaning = isWeak ? 'weak' : 'strong';
-    const tone = isClear ? TONES[leaning] : 'themText';
+    const tone = contrastTone(finding);
     return (
       <Touchable
         key={claim}
-        style={[styles.card, isClear && styles[leaning]]}
+        style={[styles.card, isClear && (isWeak ? styles.weak : styles.strong)]}
         onPress={() => onOpen(index)}>
         <Row gap="xs">
           <Text variant="label" fill>

@@ -1,4 +1,14 @@
 import {makeStyles} from 'theme';
+import type {ColorName} from 'theme/colors';
+import type {Contrast} from 'volleyball/tactics/findings';
+
+/** Only what is clear gets a strong colour. */
+export function contrastTone({isClear, isWeak}: Contrast): ColorName {
+  if (!isClear) {
+    return 'themText';
+  }
+  return isWeak ? 'warning' : 'good';
+}
 
 export const useStyles = makeStyles(({colors, radius, space}) => ({
   card: {

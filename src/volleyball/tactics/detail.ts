@@ -26,21 +26,34 @@ export function worstSpell(spells: readonly Spell[]): Spell | null {
   return worst && worst.points.lost > 0 ? worst : null;
 }
 
+function linesOf(spells: readonly Spell[], roster: Roster): PlayerLine[] {
+  return sortBy([...roster.values()], 'number').map(player => ({
+    player,
+    totals: sumPlayerTotals(
+      spells.flatMap(({players}) => players.get(player.id) ?? []),
+    ),
+  }));
+}
+
 /** Everyone with an attack, a pass or a rated serve, in shirt order. */
 export function playerLinesIn(
   spells: readonly Spell[],
   roster: Roster,
 ): PlayerLine[] {
-  return sortBy([...roster.values()], 'number')
-    .map(player => ({
-      player,
-      totals: sumPlayerTotals(
-        spells.flatMap(({players}) => players.get(player.id) ?? []),
-      ),
-    }))
-    .filter(
-      ({totals}) => totals.attacks + totals.receptions + totals.ratedServes > 0,
-    );
+  return linesOf(spells, roster).filter(
+    ({totals}) => totals.attacks + totals.receptions + totals.ratedServes > 0,
+  );
+}
+
+/** Often a serving specialist or the libero, and so not one of the usual six. */
+export function usualServer(
+  spells: readonly Spell[],
+  roster: Roster,
+): PlayerLine | null {
+  const servers = linesOf(spells, roster).filter(
+    ({totals}) => totals.serves > 0,
+  );
+  return maxBy(servers, ({totals}) => totals.serves) ?? null;
 }
 
 /** True if some kills come from a match where attacks that stayed in play went untagged. */

@@ -52,10 +52,13 @@ function evidence({
   return Math.abs(zScore(here, elsewhere));
 }
 
+function hasRalliesForAHint(here: Rate, other: Rate): boolean {
+  return here.total >= MIN_RALLIES && other.total >= MIN_CLEAR_RALLIES;
+}
+
 function isWorthAHint(here: Rate, other: Rate): boolean {
   return (
-    here.total >= MIN_RALLIES &&
-    other.total >= MIN_CLEAR_RALLIES &&
+    hasRalliesForAHint(here, other) &&
     Math.abs(gapBetween(here, other)) >= MIN_GAP &&
     Math.abs(zScore(here, other)) >= MIN_Z
   );
@@ -142,4 +145,17 @@ export function fewestRallies(totals: readonly PointTotals[]): number {
 /** Whether having no finding says anything about the rotations. */
 export function canCompare(totals: readonly PointTotals[]): boolean {
   return fewestRallies(totals) >= MIN_RALLIES;
+}
+
+export type Verdict = 'weak' | 'strong' | 'low' | 'high' | 'level' | 'tooFew';
+
+export function verdictOn(contrast: Contrast): Verdict {
+  const {here, elsewhere, isWeak, isClear, isNotable} = contrast;
+  if (isClear) {
+    return isWeak ? 'weak' : 'strong';
+  }
+  if (isNotable) {
+    return isWeak ? 'low' : 'high';
+  }
+  return hasRalliesForAHint(here, elsewhere) ? 'level' : 'tooFew';
 }

@@ -20,6 +20,8 @@ import type {AnalysisProps} from '../useBreakdown';
 import {LeadChart} from './LeadChart';
 import {LeadLegend} from './LeadLegend';
 
+const MAX_LISTED = 4;
+
 function stoppagesInWords(set: MatchSet, roster: Roster): string[] {
   const scoreAt = (seq: number): string => {
     const {us, them} = scoreAfter(set, seq);
@@ -36,11 +38,19 @@ function stoppagesInWords(set: MatchSet, roster: Roster): string[] {
     }),
   );
   return [
-    {name: t('tactics.lead.timeouts'), value: timeouts.join(', ')},
-    {name: t('tactics.lead.substitutions'), value: substitutions.join(', ')},
+    {name: t('tactics.lead.timeouts'), items: timeouts},
+    {name: t('tactics.lead.substitutions'), items: substitutions},
   ]
-    .filter(({value}) => value !== '')
-    .map(list => t('tactics.named', list));
+    .filter(({items}) => items.length > 0)
+    .map(({name, items}) =>
+      t('tactics.named', {
+        name,
+        value:
+          items.length > MAX_LISTED
+            ? t('tactics.lead.many', {count: items.length})
+            : items.join(', '),
+      }),
+    );
 }
 
 export function LeadPanel({
