@@ -15,7 +15,7 @@ import {
 import {pointsOf} from 'volleyball/tactics/groups';
 
 import {findingInWords} from './findingInWords';
-import {useStyles} from './styles';
+import {contrastTone, useStyles} from './styles';
 import type {OpenableProps} from './useBreakdown';
 
 export function Findings({
