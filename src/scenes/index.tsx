@@ -20,6 +20,7 @@ import {RallyLogScene} from './rally-log';
 import {ReportScene} from './report';
 import {RotationScene} from './rotation';
 import type {Routes} from './routes';
+import {SetStartScene} from './set-start';
 import {SettingsScene} from './settings';
 import {TacticsScene} from './tactics';
 import {TeamScene} from './team';
@@ -79,6 +80,11 @@ export function Scenes(): ReactNode {
           options={noSwipeBack}
         />
         <Screen name="RallyLog" getComponent={() => RallyLogScene} />
+        <Screen
+          name="SetStart"
+          getComponent={() => SetStartScene}
+          options={noSwipeBack}
+        />
         <Screen name="Report" getComponent={() => ReportScene} />
         <Screen name="Tactics" getComponent={() => TacticsScene} />
         <Screen name="Rotation" getComponent={() => RotationScene} />

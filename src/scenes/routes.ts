@@ -16,6 +16,8 @@ export type Routes = {
   Live: {matchId: string};
   /** `rallySeq` opens that rally of the set. */
   RallyLog: {matchId: string; setNumber?: number; rallySeq?: number};
+  /** Corrects a set's starting lineup or first serve. */
+  SetStart: {matchId: string; setNumber: number};
   Report: {matchId: string};
   Tactics: {teamId: string; matchId?: string; lineupId?: string};
   Rotation: RotationParams;

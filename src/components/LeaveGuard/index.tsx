@@ -9,6 +9,24 @@ import {Keyboard} from 'react-native';
 import {ConfirmSheet} from 'components/ConfirmSheet';
 import {t} from 'i18n';
 
+interface UnsavedSheetProps {
+  onStay(): void;
+  onLeave(): void;
+}
+
+export function UnsavedSheet({onStay, onLeave}: UnsavedSheetProps): ReactNode {
+  return (
+    <ConfirmSheet
+      title={t('common.unsaved.title')}
+      message={t('common.unsaved.message')}
+      confirmLabel={t('common.unsaved.leave')}
+      cancelLabel={t('common.unsaved.stay')}
+      onCancel={onStay}
+      onConfirm={onLeave}
+    />
+  );
+}
+
 export interface LeaveGuard {
   /** Render this in the screen: it is the question, when there is one. */
   question: ReactNode;
@@ -36,13 +54,9 @@ export function useLeaveGuard(hasChanges: boolean): LeaveGuard {
       isReleased.current = true;
     },
     question: heldAction && (
-      <ConfirmSheet
-        title={t('common.unsaved.title')}
-        message={t('common.unsaved.message')}
-        confirmLabel={t('common.unsaved.leave')}
-        cancelLabel={t('common.unsaved.stay')}
-        onCancel={() => setHeldAction(null)}
-        onConfirm={() => {
+      <UnsavedSheet
+        onStay={() => setHeldAction(null)}
+        onLeave={() => {
           setHeldAction(null);
           navigation.dispatch(heldAction);
         }}

@@ -23,7 +23,7 @@ export const useStyles = makeStyles(({colors, radius, space, textSize}) => ({
   },
   corner: {
     position: 'absolute',
-    top: 3,
+    top: 4,
     fontFamily: fonts.bold,
     fontSize: textSize.tiny,
   },

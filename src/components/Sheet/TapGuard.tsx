@@ -1,15 +1,19 @@
-import {useEffect, useState, type ReactNode} from 'react';
+import {useEffect, useEffectEvent, useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 const QUIET_MS = 700;
 
-/** Swallows touches until the fingers have rested, so a tap meant for the screen below is lost. */
-export function TapGuard(): ReactNode {
+/** Swallows touches until the fingers have rested, so a late tap presses nothing new. */
+export function TapGuard({onQuiet}: {onQuiet?(): void}): ReactNode {
   const [touches, setTouches] = useState(0);
   const [isGuarding, setIsGuarding] = useState(true);
+  const standDown = useEffectEvent(() => {
+    setIsGuarding(false);
+    onQuiet?.();
+  });
 
   useEffect(() => {
-    const timer = setTimeout(() => setIsGuarding(false), QUIET_MS);
+    const timer = setTimeout(standDown, QUIET_MS);
     return () => clearTimeout(timer);
   }, [touches]);
 

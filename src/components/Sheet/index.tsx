@@ -1,5 +1,5 @@
 import {useEffect, useRef, type ReactNode} from 'react';
-import {ScrollView, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import ActionSheet, {type ActionSheetRef} from 'react-native-actions-sheet';
 
 import {IconButton} from 'components/Button';
@@ -40,34 +40,43 @@ export function Sheet({
   }, []);
 
   return (
-    <ActionSheet
-      ref={sheet}
-      containerStyle={styles.sheet}
-      overlayColor={colors.scrim}
-      defaultOverlayOpacity={0.7}
-      openAnimationConfig={QUICK_SPRING}
-      overdrawEnabled={false}
-      disableElevation
-      backdropProps={{accessible: false, tabIndex: -1}}
-      ExtraOverlayComponent={guarded && <TapGuard />}
-      onRequestClose={() => {
-        onClose();
-        return false;
-      }}>
-      <View style={styles.header}>
-        <Text variant="title" role="heading" numberOfLines={3} fill>
-          {title}
-        </Text>
-        <IconButton icon="x" label={t('common.close')} onPress={onClose} />
-      </View>
-      <ScrollView
-        tabIndex={0}
-        style={styles.scroll}
-        contentContainerStyle={styles.content}
-        keyboardShouldPersistTaps="handled">
-        {children}
-      </ScrollView>
-      {footer ? <View style={styles.content}>{footer}</View> : null}
-    </ActionSheet>
+    <>
+      {/* The modal takes a few frames to appear, and until then taps reach the screen. */}
+      {guarded && (
+        <View
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+        />
+      )}
+      <ActionSheet
+        ref={sheet}
+        containerStyle={styles.sheet}
+        overlayColor={colors.scrim}
+        defaultOverlayOpacity={0.7}
+        openAnimationConfig={QUICK_SPRING}
+        overdrawEnabled={false}
+        disableElevation
+        backdropProps={{accessible: false, tabIndex: -1}}
+        ExtraOverlayComponent={guarded && <TapGuard />}
+        onRequestClose={() => {
+          onClose();
+          return false;
+        }}>
+        <View style={styles.header}>
+          <Text variant="title" role="heading" numberOfLines={3} fill>
+            {title}
+          </Text>
+          <IconButton icon="x" label={t('common.close')} onPress={onClose} />
+        </View>
+        <ScrollView
+          tabIndex={0}
+          style={styles.scroll}
+          contentContainerStyle={styles.content}
+          keyboardShouldPersistTaps="handled">
+          {children}
+        </ScrollView>
+        {footer ? <View style={styles.content}>{footer}</View> : null}
+      </ActionSheet>
+    </>
   );
 }

@@ -64,3 +64,14 @@ export function Text({
     />
   );
 }
+
+/** One line in a box that cannot grow. */
+export function FittedText(props: TextProps): ReactNode {
+  return (
+    <Text
+      numberOfLines={1}
+      maxFontSizeMultiplier={FIXED_BOX_TEXT_SCALE}
+      {...props}
+    />
+  );
+}

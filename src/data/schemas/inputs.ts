@@ -3,13 +3,19 @@ import {z} from 'zod';
 import {t} from 'i18n';
 import {MAX_NAME_LENGTH} from 'volleyball/team';
 
-import {nameSchema} from './fields';
+import {textSchema} from './fields';
 
-/** A typed name, tidied and held to the stored rule, with messages for a form. */
-export const nameInput = z
-  .string()
-  .overwrite(text => text.replace(/\s+/g, ' ').trim().normalize())
-  .min(1, {error: () => t('common.name.missing'), abort: true})
-  .refine(name => nameSchema.safeParse(name).success, {
-    error: () => t('common.name.tooLong', {max: MAX_NAME_LENGTH}),
-  });
+/** Typed text, tidied and held to the stored rule, with a message for the form. */
+export function typedText(max: number): z.ZodString {
+  const stored = textSchema(max);
+  return z
+    .string()
+    .overwrite(text => text.replace(/\s+/g, ' ').trim().normalize())
+    .refine(text => stored.safeParse(text).success, {
+      error: () => t('common.name.tooLong', {max}),
+    });
+}
+
+export const nameInput = typedText(MAX_NAME_LENGTH).min(1, {
+  error: () => t('common.name.missing'),
+});

@@ -1,6 +1,5 @@
 export const log = {
   title: 'Rally log',
-  sets: 'Sets',
   play: {
     ace: 'ace',
     serve: 'serve',
@@ -32,8 +31,8 @@ export const log = {
     timeout: {us: 'Our timeout', them: 'Their timeout'},
     correction: 'Set by hand to rotation %{rotation}, %{served}',
   },
-  atScore: 'At %{score}',
-  hint: 'Tap an entry to correct it.',
+  substitutionAt: 'Substitution at %{score}',
+  hint: 'Latest first. Tap an entry to correct it.',
   doubt: {
     wrongServe: '“%{tag}” does not fit %{served}',
     offCourt: '“%{tag}” names a player on the bench',
@@ -42,7 +41,6 @@ export const log = {
     title: 'Rally %{seq}: %{score}',
     winner: 'Won by',
     tags: 'Tags',
-    noTags: 'No tags.',
     addTag: 'Add a tag',
     contradiction:
       '“%{tag}” gives this point to the other side. Remove that tag, or change who won.',
@@ -52,21 +50,16 @@ export const log = {
     before: 'Before this rally',
     insertPoint: {us: 'Insert point us', them: 'Insert point them'},
     insertSubstitution: 'Insert substitution',
-    insertCorrection: 'Set rotation and serve',
     delete: 'Delete rally',
-    deleteMessage: 'The rally “%{rally}” is deleted.',
+    deleteMessage: 'This deletes the rally “%{rally}”.',
   },
-  remove: 'Remove entry',
-  removeMessage: '“%{entry}” is removed.',
-  start: {
-    title: 'Start of set %{number}',
-    firstServe: 'First serve',
-    emptyZone: 'Zone %{zone} is empty. Fill it before saving.',
-  },
+  removeMessage: 'This removes the entry “%{entry}”. No rally is lost.',
+  startOfSet: 'Start of set %{number}',
   review: {
     title: 'Before anything changes',
     dropped:
       'These entries could no longer have happened, and would be removed:',
+    droppedEntry: '%{score} · %{entry}: %{reason}',
     droppedPending: 'The tags of the rally in play, because the set is over',
     reason: {
       setOver: 'the set would be over by then',
