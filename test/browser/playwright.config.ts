@@ -3,7 +3,7 @@ import {defineConfig} from '@playwright/test';
 import {servedBuild, SIZES} from './support/chromium';
 
 export default defineConfig({
-  ...servedBuild('dev/vite.config.mts', 4173),
+  ...servedBuild('dev/vite.config.mts', Number(process.env.PORT ?? 4173)),
   fullyParallel: true,
   workers: '100%',
   timeout: 180_000,

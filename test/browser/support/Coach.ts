@@ -4,7 +4,7 @@ import {seededDatabase, type Seed} from '../../support/seed';
 import {writeRows} from './rows';
 
 type Name = string | RegExp;
-type Point = {x: number; y: number};
+export type Point = {x: number; y: number};
 
 export async function centreOf(target: Locator | Point) {
   if ('x' in target) {

@@ -24,8 +24,7 @@ function findChromium() {
 }
 
 /** Serves a production build to a touch-screen Chromium. */
-export function servedBuild(viteConfig: string, defaultPort: number) {
-  const port = Number(process.env.PORT ?? defaultPort);
+export function servedBuild(viteConfig: string, port: number) {
   const vite = `npx vite --config ${viteConfig} --logLevel error`;
   return {
     outputDir: path.resolve(__dirname, '../../../test-results', String(port)),
