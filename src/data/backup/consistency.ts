@@ -8,12 +8,7 @@ import {
 import type {MatchRecord} from 'volleyball/match/record';
 import {recordProblem} from 'volleyball/match/soundness';
 import {MAX_TAGS_PER_RALLY} from 'volleyball/match/tags';
-import {
-  MAX_MATCH_PLAYERS,
-  rosterOf,
-  type Roster,
-  type Team,
-} from 'volleyball/team';
+import {rosterOf, type Roster, type Team} from 'volleyball/team';
 
 import {MEGABYTE, type BackupClub} from './format';
 import {
@@ -111,9 +106,6 @@ export function matchProblem(record: MatchRecord): ContentCause | null {
   const {rosterSnapshot, events, undone, pendingTags} = record;
   if (!fitsOneRow(record)) {
     return 'tooLargeToStore';
-  }
-  if (rosterSnapshot.length > MAX_MATCH_PLAYERS) {
-    return 'tooManyPlayers';
   }
   if (firstRepeat(rosterSnapshot, 'number')) {
     return 'doubledNumber';

@@ -19,7 +19,6 @@ export type ContentCause =
   | 'unknownTeam'
   | 'tooManyTeams'
   | 'tooManyLineups'
-  | 'tooManyPlayers'
   | 'tooManyTags'
   | 'tooLargeToStore';
 

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 
 import {FORMAT_VERSION} from 'data/schemas/fields';
-import {matchHeaderSchema, matchSchema} from 'data/schemas/match';
+import {matchHeaderSchema} from 'data/schemas/match';
 import type {PickedFile} from 'services/types';
 import type {MatchRecord} from 'volleyball/match/record';
 
@@ -9,6 +9,7 @@ import {inBatches, type OnProgress} from './batches';
 import {clubProblem, matchProblem} from './consistency';
 import {
   BACKUP_FORMAT,
+  backupMatchSchema,
   labelSchema,
   MAX_BACKUP_BYTES,
   outlineSchema,
@@ -20,6 +21,8 @@ import {BackupError, WHOLE_BACKUP, type FileCause, type Place} from './problem';
 const BYTE_ORDER_MARK = /^\uFEFF+/;
 // What a letter of another encoding becomes when it is read as UTF-8.
 const LOST_LETTER = '\uFFFD';
+
+const matchNameSchema = matchHeaderSchema.pick({opponent: true, date: true});
 
 function refuse(cause: FileCause): never {
   throw new BackupError({cause});
@@ -76,7 +79,7 @@ async function readOutline(file: PickedFile): Promise<BackupOutline> {
 }
 
 function placeOfMatch(json: unknown, index: number): Place {
-  const header = matchHeaderSchema.safeParse(json).data;
+  const header = matchNameSchema.safeParse(json).data;
   return header
     ? {part: 'match', name: header.opponent, date: header.date}
     : {part: 'numberedMatch', name: String(index + 1)};
@@ -97,7 +100,7 @@ export async function readBackup(
   await inBatches(unchecked.length, onProgress, (start, end) => {
     for (let at = start; at < end; at++) {
       const place = placeOfMatch(unchecked[at], at);
-      const record = shaped(matchSchema, unchecked[at], place);
+      const record = shaped(backupMatchSchema, unchecked[at], place);
       const cause = matches.has(record.id) ? 'doubledId' : matchProblem(record);
       if (cause) {
         throw new BackupError({cause, place});

@@ -5,13 +5,11 @@ import {t} from 'i18n';
 import {formatDay} from 'i18n/days';
 import {MAX_LINEUPS_PER_TEAM} from 'volleyball/lineup/plan';
 import {MAX_TAGS_PER_RALLY} from 'volleyball/match/tags';
-import {MAX_MATCH_PLAYERS} from 'volleyball/team';
 
 export const LIMITS = {
   megabytes: MAX_BACKUP_BYTES / MEGABYTE,
   teams: MAX_TEAMS,
   lineups: MAX_LINEUPS_PER_TEAM,
-  players: MAX_MATCH_PLAYERS,
   tags: MAX_TAGS_PER_RALLY,
 };
 

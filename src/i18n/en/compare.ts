@@ -7,6 +7,7 @@ export const compare = {
   },
   choose: 'Choose %{min} to %{max} matches',
   chosen: '%{chosen} chosen',
+  clear: 'Clear',
   chooseMore: {
     one: 'Choose 1 more match to see them side by side.',
     other: 'Choose %{count} matches to see them side by side.',

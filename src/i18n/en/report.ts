@@ -19,7 +19,8 @@ export const report = {
     none: 'No MVP',
     whyNone:
       'No player’s action was tagged. You can add tags in the rally log.',
-    notYet: 'The MVP is named when the match is over.',
+    noneYet: 'No MVP yet',
+    whyNoneYet: 'The MVP is named when the match is over.',
     kills: {one: '1 kill', other: '%{count} kills'},
     aces: {one: '1 ace', other: '%{count} aces'},
     blockPoints: {one: '1 block', other: '%{count} blocks'},

@@ -63,7 +63,7 @@ export const settings = {
     encoding:
       'The file was not saved as UTF-8, so names in it would be spoilt. Save it as UTF-8, or use the original backup.',
     cutOff:
-      'The file is cut off or damaged: it is not complete JSON. Copy or export the backup again.',
+      'The file is cut off or damaged: it is not valid JSON. Copy or export the backup again.',
     notBackup:
       'This is not a Rallywheel backup. Choose the .json file, in UTF-8, that Export backup made.',
     rawRows:
@@ -88,7 +88,6 @@ export const settings = {
     unknownTeam: 'belongs to a team that is not in the file',
     tooManyTeams: 'has more than %{teams} teams',
     tooManyLineups: 'has more than %{lineups} lineups',
-    tooManyPlayers: 'has more than %{players} players',
     tooManyTags: 'has a rally with more than %{tags} tags',
     tooLargeToStore: 'holds a record too large for a phone to store',
     emptyZone: 'starts a set with an empty zone',

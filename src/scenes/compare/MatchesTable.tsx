@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {Table, type TableRow} from 'components/Table';
 import {formatDay, formatShortDay} from 'i18n/days';
 import {dotted} from 'i18n/figures';
-import type {MatchFigures} from 'volleyball/stats/comparison';
+import {MIN_COMPARED, type MatchFigures} from 'volleyball/stats/comparison';
 
 export interface ComparedProps {
   matches: readonly MatchFigures[];
@@ -38,7 +38,10 @@ export function MatchesTable({
       headings={[
         nameHeading,
         ...matches.map(({summary}, at) => ({
-          text: letterAt(at),
+          text: dotted(
+            letterAt(at),
+            matches.length === MIN_COMPARED && summary.opponent,
+          ),
           detail: formatShortDay(summary.date),
         })),
       ]}

@@ -1,7 +1,8 @@
 import type {ReactNode} from 'react';
 
+import {Button} from 'components/Button';
 import {EmptyState} from 'components/EmptyState';
-import {FilterChip} from 'components/FilterChip';
+import {Dropdown} from 'components/Dropdown';
 import {Panes, Row} from 'components/Layout';
 import {Panel} from 'components/Panel';
 import {ScanStatus} from 'components/ScanStatus';
@@ -19,7 +20,7 @@ import {Totals} from './Totals';
 import {useCompare} from './useCompare';
 
 export function CompareScene({route}: SceneProps<'Compare'>): ReactNode {
-  const {teams, teamId, matches, chosenIds, scan, chooseTeam, toggle} =
+  const {teams, teamId, matches, chosenIds, scan, chooseTeam, toggle, clear} =
     useCompare(route.params.teamId);
 
   if (teamId === undefined) {
@@ -38,13 +39,16 @@ export function CompareScene({route}: SceneProps<'Compare'>): ReactNode {
   const lacking = MIN_COMPARED - compared.length;
   return (
     <Screen wide title={t('compare.title')}>
-      <Row>
-        <FilterChip
-          label={t('history.team')}
+      <Row wrap>
+        <Dropdown
+          title={t('history.team')}
           options={teams.map(teamOption)}
           value={teamId}
           onChange={chooseTeam}
         />
+        {chosenIds.length > 0 && (
+          <Button kind="quiet" label={t('compare.clear')} onPress={clear} />
+        )}
       </Row>
       <Panes
         first={

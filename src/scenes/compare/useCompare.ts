@@ -27,6 +27,7 @@ interface Compare {
   scan: MatchScan<MatchFigures>;
   chooseTeam(teamId: string): void;
   toggle(matchId: string): void;
+  clear(): void;
 }
 
 export function useCompare(firstTeamId?: string): Compare {
@@ -62,5 +63,6 @@ export function useCompare(firstTeamId?: string): Compare {
     },
     toggle: matchId =>
       setTickedIds(ids => xor(ids, [matchId]).slice(0, MAX_COMPARED)),
+    clear: () => setTickedIds([]),
   };
 }

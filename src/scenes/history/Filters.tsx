@@ -1,7 +1,6 @@
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
 
-import {FilterChip} from 'components/FilterChip';
+import {Dropdown} from 'components/Dropdown';
 import {Row} from 'components/Layout';
 import {t} from 'i18n';
 import {teamOption} from 'i18n/teams';
@@ -19,9 +18,9 @@ interface FiltersProps {
 
 export function Filters({teams, filter, onChange}: FiltersProps): ReactNode {
   return (
-    <Row>
-      <FilterChip
-        label={t('history.team')}
+    <Row wrap>
+      <Dropdown
+        title={t('history.team')}
         options={[
           {value: null, label: t('history.allTeams')},
           ...teams.map(teamOption),
@@ -29,20 +28,19 @@ export function Filters({teams, filter, onChange}: FiltersProps): ReactNode {
         value={filter.teamId}
         onChange={teamId => onChange({...filter, teamId})}
       />
-      <View>
-        <FilterChip
-          label={t('history.result')}
-          options={[
-            {value: null, label: t('history.allResults')},
-            ...MATCH_RESULTS.map(value => ({
-              value,
-              label: t(`common.result.${value}`),
-            })),
-          ]}
-          value={filter.result}
-          onChange={result => onChange({...filter, result})}
-        />
-      </View>
+
+      <Dropdown
+        title={t('history.result')}
+        options={[
+          {value: null, label: t('history.allResults')},
+          ...MATCH_RESULTS.map(value => ({
+            value,
+            label: t(`common.result.${value}`),
+          })),
+        ]}
+        value={filter.result}
+        onChange={result => onChange({...filter, result})}
+      />
     </Row>
   );
 }

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {memo, type ReactNode} from 'react';
+import {memo, useRef, type ReactNode} from 'react';
 
 import {IconButton} from 'components/Button';
 import {MatchRow} from 'components/MatchRow';
@@ -18,11 +18,20 @@ export const HistoryRow = memo(function Row({
 }: HistoryRowProps): ReactNode {
   const navigation = useNavigation();
   const {id: matchId, opponent, date} = summary;
+  const wasHeld = useRef(false);
   return (
     <MatchRow
       summary={summary}
       onPress={() => navigation.navigate('Report', {matchId})}
-      onLongPress={() => onDelete(summary)}
+      onTouchStart={() => {
+        wasHeld.current = false;
+      }}
+      onLongPress={() => {
+        wasHeld.current = true;
+        onDelete(summary);
+      }}
+      // Lifting the finger must not press the sheet that opened under it.
+      onTouchEnd={event => wasHeld.current && event.preventDefault()}
       accessory={
         <IconButton
           icon="trash-2"

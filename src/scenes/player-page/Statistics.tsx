@@ -2,8 +2,8 @@ import {FlashList} from '@shopify/flash-list';
 import chunk from 'lodash/chunk';
 import {useState, type ReactNode} from 'react';
 
-import {Options} from 'components/Choice';
 import {EmptyState} from 'components/EmptyState';
+import {Dropdown} from 'components/Dropdown';
 import {Row, RowGap, Stack} from 'components/Layout';
 import {Heading, Panel} from 'components/Panel';
 import {PositionBadge} from 'components/PositionBadge';
@@ -58,16 +58,19 @@ export function Statistics({player}: {player: Player}): ReactNode {
       {played.length > 0 && (
         <>
           <Totals played={played} />
-          <Heading title={t('playerPage.byMatch')} />
-          <Options
-            role="tab"
-            label={t('playerPage.skill')}
-            options={SKILLS.map(value => ({
-              value,
-              label: t(`report.skill.${value}`),
-            }))}
-            value={skill}
-            onChange={setSkill}
+          <Heading
+            title={t('playerPage.byMatch')}
+            aside={
+              <Dropdown
+                title={t('playerPage.skill')}
+                options={SKILLS.map(value => ({
+                  value,
+                  label: t(`report.skill.${value}`),
+                }))}
+                value={skill}
+                onChange={setSkill}
+              />
+            }
           />
         </>
       )}

@@ -1,12 +1,13 @@
 import type {ReactNode} from 'react';
 
 import {Panel} from 'components/Panel';
-import {SkillTable} from 'components/SkillTable';
 import {Text} from 'components/Text';
 import {t} from 'i18n';
 import type {Appearance} from 'volleyball/stats/comparison';
 import {SKILLS} from 'volleyball/stats/playerFigures';
 import {sumPlayerTotals} from 'volleyball/stats/playerTotals';
+
+import {SkillTotals} from './SkillTotals';
 
 export function Totals({played}: {played: readonly Appearance[]}): ReactNode {
   const totals = sumPlayerTotals(played.map(match => match.totals));
@@ -20,12 +21,7 @@ export function Totals({played}: {played: readonly Appearance[]}): ReactNode {
         </Text>
       }>
       {SKILLS.map(skill => (
-        <SkillTable
-          key={skill}
-          skill={skill}
-          nameHeading=""
-          rows={[{key: skill, name: t(`report.skill.${skill}`), totals}]}
-        />
+        <SkillTotals key={skill} skill={skill} totals={totals} />
       ))}
       <Text variant="caption" tone="muted">
         {t('report.meaning.attack')} {t('report.meaning.serve')}

@@ -24,9 +24,9 @@ export function MvpPanel({match}: {match: ReplayedMatch}): ReactNode {
   const mvp = isLive ? null : mvpOf(match);
   if (!mvp) {
     return (
-      <Panel title={t('report.mvp.none')}>
+      <Panel title={t(isLive ? 'report.mvp.noneYet' : 'report.mvp.none')}>
         <Text tone="muted">
-          {t(isLive ? 'report.mvp.notYet' : 'report.mvp.whyNone')}
+          {t(isLive ? 'report.mvp.whyNoneYet' : 'report.mvp.whyNone')}
         </Text>
       </Panel>
     );

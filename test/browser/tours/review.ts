@@ -17,11 +17,11 @@ export async function tour(
     .first()
     .waitFor();
   await look('history');
-  await coach.tap('All teams');
+  await coach.tap(/All teams/);
   await coach.sheet.waitFor();
   await look('history-teams');
   await coach.tapInSheet(/^Harbour/);
-  await coach.tap('All results');
+  await coach.tap(/All results/);
   await coach.tapInSheet('Abandoned');
   await lookOnce('No such match', 'history-none');
   await coach.tap('Show all matches', /^Delete the match against Old Mill/);
