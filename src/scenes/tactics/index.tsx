@@ -1,6 +1,6 @@
 import {useCallback, type ReactNode} from 'react';
 
-import {Button} from 'components/Button';
+import {Button, IconButton} from 'components/Button';
 import {EmptyState} from 'components/EmptyState';
 import {ScanStatus} from 'components/ScanStatus';
 import {Screen} from 'components/Screen';
@@ -18,6 +18,7 @@ export function TacticsScene({
 }: SceneProps<'Tactics'>): ReactNode {
   const tactics = useTactics(params);
   const {scope, scan, breakdown, grouping, hasFinishedMatches} = tactics;
+  const {teamId, lineupId} = scope;
   const openGroup = useCallback(
     (index: number) =>
       navigation.navigate('Rotation', {scope, grouping, index}),
@@ -37,7 +38,20 @@ export function TacticsScene({
   }
 
   return (
-    <Screen wide title={t('tactics.title')}>
+    <Screen
+      wide
+      title={t('tactics.title')}
+      actions={
+        tactics.hasTwoLineups && (
+          <IconButton
+            icon="columns-2"
+            label={t('tactics.comparison.title')}
+            onPress={() =>
+              navigation.navigate('LineupComparison', {teamId, lineupId})
+            }
+          />
+        )
+      }>
       <ScopeBar tactics={tactics} openedMatchId={params.matchId} />
       <ScanStatus scan={scan} />
       {breakdown && breakdown.sets.length > 0 && (
@@ -58,9 +72,7 @@ export function TacticsScene({
           {hasFinishedMatches && (
             <Button
               label={t('tactics.empty.showAll')}
-              onPress={() =>
-                tactics.setScope({teamId: scope.teamId, period: {kind: 'all'}})
-              }
+              onPress={() => tactics.setScope({teamId, period: {kind: 'all'}})}
             />
           )}
         </EmptyState>

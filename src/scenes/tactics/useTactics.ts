@@ -1,7 +1,7 @@
 import {useState} from 'react';
 
 import {useAppSelector} from 'data/hooks/redux';
-import {selectFinishedMatches} from 'data/redux/selectors';
+import {selectFinishedMatches, selectLineups} from 'data/redux/selectors';
 import type {Routes} from 'scenes/routes';
 import type {Grouping} from 'volleyball/tactics/groups';
 import type {Scope} from 'volleyball/tactics/scope';
@@ -11,6 +11,7 @@ import {useBreakdown, type ScopedBreakdown} from './useBreakdown';
 export interface Tactics extends ScopedBreakdown {
   scope: Scope;
   hasFinishedMatches: boolean;
+  hasTwoLineups: boolean;
   setScope(scope: Scope): void;
   setGrouping(grouping: Grouping): void;
 }
@@ -29,10 +30,14 @@ export function useTactics({
   const hasFinishedMatches = useAppSelector(
     state => selectFinishedMatches(state, teamId).length > 0,
   );
+  const hasTwoLineups = useAppSelector(
+    state => selectLineups(state, teamId).length > 1,
+  );
   return {
     ...useBreakdown(scope, chosenGrouping),
     scope,
     hasFinishedMatches,
+    hasTwoLineups,
     setScope,
     setGrouping,
   };
