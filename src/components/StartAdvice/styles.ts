@@ -1,6 +1,6 @@
 import {makeStyles} from 'theme';
 
-export const useStyles = makeStyles(({colors, radius, space}) => ({
+export const useStyles = makeStyles(({colors, radius, space, textSize}) => ({
   panel: {padding: 0, gap: 0},
   opener: {
     flexDirection: 'row',
@@ -24,5 +24,5 @@ export const useStyles = makeStyles(({colors, radius, space}) => ({
     backgroundColor: colors.raised,
   },
   current: {borderColor: colors.text},
-  chance: {width: '22%'},
+  chance: {width: 6 * textSize.caption},
 }));

@@ -138,7 +138,7 @@ export const tactics = {
   },
   start: {
     title: 'Where to start',
-    teaser: 'The chance of winning the set from each start',
+    teaser: 'Our chances from each start',
     table: 'Chance of winning the set',
     heading: 'Start',
     first: {us: 'Serve first', them: 'Receive first'},
@@ -267,9 +267,9 @@ export const tactics = {
     next: 'Next: rotation %{number}',
     thisSet: 'This set',
     wholeMatch:
-      'Side-out and break are the share of rallies won in this match so far.',
+      'Side-out and break are the share of rallies won. They and the errors cover the match so far.',
     renumbered:
-      'Side-out and break are the share of rallies won in this match so far, in this formation, whatever its number in earlier sets.',
+      'Side-out and break are the share of rallies won. They and the errors cover this formation in every set so far, whatever its number was.',
   },
   record: {
     title: 'Record by rotation',
