@@ -6,7 +6,7 @@ export const live = {
   scoreOf: {us: 'Our score: %{points}', them: 'Their score: %{points}'},
   serving: 'serving',
   receiving: 'receiving',
-  serves: '%{number} serves',
+  serves: '#%{number} to serve',
   stake: {set: 'Set point', match: 'Match point'},
   sideOut: 'side-out %{won} of %{total}',
   alert: {
@@ -106,7 +106,7 @@ export const live = {
     takeOff: 'Take libero off',
     changeTo: 'Change to %{libero}',
     bringOnFor: 'Bring %{libero} on for',
-    backToPlan: 'Back to the lineup’s plan',
+    backAsBefore: 'Back on as before',
     editPlan: 'Change the plan for this set',
   },
   timeout: {

@@ -8,12 +8,8 @@ import {t} from 'i18n';
 import {dotted} from 'i18n/figures';
 import {useTheme} from 'theme';
 import {serverOf} from 'volleyball/match/court';
-import {
-  isTimeToChangeEnds,
-  liberoAtNet,
-  pointsLostInARow,
-  possiblePartners,
-} from 'volleyball/match/glance';
+import {isTimeToChangeEnds, pointsLostInARow} from 'volleyball/match/glance';
+import {liberoAtNet, possiblePartners} from 'volleyball/match/libero';
 import {setterZoneIn} from 'volleyball/match/rally';
 import {pointTotals} from 'volleyball/stats/pointTotals';
 import {playerIn} from 'volleyball/team';

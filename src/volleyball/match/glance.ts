@@ -5,15 +5,9 @@ import {
   winnerOfSet,
   type Side,
 } from '../scoring';
-import {isLibero, type PlayerId, type Roster} from '../team';
-import {FRONT_ROW} from '../zones';
-import {coveredPlayer, type CourtState} from './court';
 import type {MatchRecord} from './record';
 import {currentSet, replay} from './replay';
 import type {MatchSet} from './replayed';
-import {benchOf} from './substitutions';
-
-const SIDELINE_PLACES = 2;
 
 /** What a side wins with the next rally, beyond the point. */
 export function stakeFor(
@@ -47,40 +41,4 @@ export function isTimeToChangeEnds({rallies, target}: MatchSet): boolean {
     rally => Math.max(rally.scoreUs, rally.scoreThem) === CHANGE_ENDS_AT,
   );
   return reached?.seq === rallies.length;
-}
-
-/** A libero who started as one of the six and has rotated to the net. */
-export function liberoAtNet(
-  {zones}: CourtState,
-  roster: Roster,
-): PlayerId | null {
-  return (
-    FRONT_ROW.map(zone => zones[zone - 1]).find(id => isLibero(roster, id)) ??
-    null
-  );
-}
-
-export function possiblePartners(
-  court: CourtState,
-  roster: Roster,
-): PlayerId[] {
-  return benchOf(court, roster).filter(id => !isLibero(roster, id));
-}
-
-export function liberosOf(roster: Roster): PlayerId[] {
-  return [...roster.keys()].filter(id => isLibero(roster, id));
-}
-
-/** Who waits beside the court: each libero, or the player whose place that libero has. */
-export function sidelinePlayers(
-  court: CourtState,
-  roster: Roster,
-): (PlayerId | null)[] {
-  const liberos = liberosOf(roster).slice(0, SIDELINE_PLACES);
-  if (court.libero && !liberos.includes(court.libero.liberoId)) {
-    liberos[SIDELINE_PLACES - 1] = court.libero.liberoId;
-  }
-  return liberos.map(id =>
-    court.onCourt.includes(id) ? coveredPlayer(court) : id,
-  );
 }

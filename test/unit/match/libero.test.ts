@@ -1,10 +1,11 @@
 import {planCovering, serverOf} from 'volleyball/match/court';
 import {
   liberoAtNet,
+  namePartner,
+  planBeforeTakenOff,
   possiblePartners,
   sidelinePlayers,
-} from 'volleyball/match/glance';
-import {namePartner} from 'volleyball/match/liberoPartner';
+} from 'volleyball/match/libero';
 import {enter} from 'volleyball/match/recording';
 import {rosterOf} from 'volleyball/team';
 
@@ -44,6 +45,7 @@ test('the libero can serve for one covered player', () => {
 test('the recorder takes the libero off, brings one on, and changes to the second', () => {
   const off = changeLibero(startMatch(), null);
   expect(courtOf(off).onCourt[5]).toBe(shirt(15));
+  expect(planBeforeTakenOff(play(off, 'u'))).toEqual(firstSix.libero);
   expect(sidelinePlayers(courtOf(off), roster)).toEqual([1, 18].map(shirt));
 
   const on = changeLibero(off, planCovering(courtOf(off), shirt(18), shirt(4)));

@@ -7,7 +7,7 @@ import {FittedText} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import {t} from 'i18n';
 import {playerLabel} from 'i18n/players';
-import {sidelinePlayers} from 'volleyball/match/glance';
+import {sidelinePlayers} from 'volleyball/match/libero';
 import {playerIn, type RosterPlayer} from 'volleyball/team';
 
 import {useLive, useRecorder} from '../context';

@@ -15,8 +15,12 @@ import {
   coveredPlayer,
   planCovering,
 } from 'volleyball/match/court';
-import {liberosOf, possiblePartners} from 'volleyball/match/glance';
-import {namePartner} from 'volleyball/match/liberoPartner';
+import {
+  liberosOf,
+  namePartner,
+  planBeforeTakenOff,
+  possiblePartners,
+} from 'volleyball/match/libero';
 import {isLibero, playerIn, type PlayerId} from 'volleyball/team';
 
 import {useRecorder, useWholeLive} from '../context';
@@ -48,7 +52,8 @@ function PartnerQuestion({liberoId}: {liberoId: PlayerId}): ReactNode {
 
 function LiberoChanges(): ReactNode {
   const recorder = useRecorder();
-  const {set, roster} = useWholeLive();
+  const {record, set, roster} = useWholeLive();
+  const earlierPlan = planBeforeTakenOff(record);
   const {court} = set;
   const plan = court.libero;
   const covered = coveredPlayer(court);
@@ -117,10 +122,10 @@ function LiberoChanges(): ReactNode {
           ))}
         </>
       )}
-      {set.plan.libero && !isEqual(plan, set.plan.libero) && (
+      {earlierPlan && (
         <Button
-          label={t('live.libero.backToPlan')}
-          onPress={() => adopt(set.plan.libero)}
+          label={t('live.libero.backAsBefore')}
+          onPress={() => adopt(earlierPlan)}
         />
       )}
       <Button

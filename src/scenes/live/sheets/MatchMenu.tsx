@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 
 import {MenuSheet} from 'components/MenuSheet';
 import {t} from 'i18n';
-import {liberosOf} from 'volleyball/match/glance';
+import {liberosOf} from 'volleyball/match/libero';
 import {isInPlay} from 'volleyball/match/recording';
 
 import {useRecorder, useWholeLive} from '../context';

@@ -9,7 +9,7 @@ import {changeMatch} from 'data/redux/matches';
 import {selectActiveRoster} from 'data/redux/selectors';
 import {t} from 'i18n';
 import {playerLabel} from 'i18n/players';
-import {liberosOf} from 'volleyball/match/glance';
+import {liberosOf} from 'volleyball/match/libero';
 import {addLatecomer, latecomers} from 'volleyball/match/recording';
 import {
   dueSubstitutions,

@@ -30,6 +30,12 @@ export function TagSheet({playerId}: {playerId?: PlayerId}): ReactNode {
 
   return (
     <Sheet title={t('live.tag.title')} onClose={recorder.close}>
+      <TagPicker
+        court={set.court}
+        roster={roster}
+        playerId={playerId}
+        onTag={add}
+      />
       {record.pendingTags.length > 0 && (
         <Labelled label={t('live.tag.pending')}>
           <TagChips
@@ -39,12 +45,6 @@ export function TagSheet({playerId}: {playerId?: PlayerId}): ReactNode {
           />
         </Labelled>
       )}
-      <TagPicker
-        court={set.court}
-        roster={roster}
-        playerId={playerId}
-        onTag={add}
-      />
     </Sheet>
   );
 }

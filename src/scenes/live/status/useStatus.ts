@@ -1,6 +1,6 @@
 import {t} from 'i18n';
 import {eventInWords, rallyInWords} from 'i18n/rallies';
-import {liberoAtNet, possiblePartners} from 'volleyball/match/glance';
+import {liberoAtNet, possiblePartners} from 'volleyball/match/libero';
 import type {SubstitutionEvent} from 'volleyball/match/record';
 import {replay} from 'volleyball/match/replay';
 import {dueSubstitutions} from 'volleyball/match/substitutions';
