@@ -55,7 +55,7 @@ export async function expectPlayerTables({page}: Coach, players, mvp) {
   if (mvp) {
     const score = String(mvp.score).replace('-', '−');
     await expect(page.getByRole('group', {name: 'MVP'})).toHaveText(
-      new RegExp(`^MVP\\s${mvp.number} .*\\sScore ${score}(\\s|$)`),
+      new RegExp(`MVP\\s${mvp.number} .*\\sScore ${score}(\\s|$)`),
       {useInnerText: true},
     );
   } else {

@@ -1,0 +1,292 @@
+import {firstSix, shirt} from '../../dev/demo/club';
+import {startMatch} from '../../dev/demo/matches';
+import {seededRandom} from '../../dev/demo/random';
+import {play, setOf, toScore} from '../support/play';
+import {expect, test} from './support/fixtures';
+
+test('check 4: a set needs a two-point lead @tablet', async ({coach, live}) => {
+  await live.resume(play(startMatch(), toScore(24, 24)));
+  await coach.tap('Point us', 'Point them', 'Point us');
+  await live.expectScore(26, 25);
+  await expect(coach.text('Set point')).toBeVisible();
+  await expect(coach.sheet).toHaveCount(0);
+  await coach.tap('Point us');
+  await expect(coach.text('Set 1 won 27–25')).toBeVisible();
+});
+
+test('check 5: the deciding set asks for the serve and goes to 15 @tablet', async ({
+  coach,
+  live,
+}) => {
+  const sets = [toScore(25, 0), toScore(0, 25), toScore(25, 0), toScore(0, 25)];
+  await live.resume(play(startMatch(), sets.join('|')));
+  await coach.tap('Next set');
+  await expect(coach.text('Choose who serves first.')).toBeVisible();
+  await coach.tap('They serve', 'Next set');
+  await expect(coach.text('Set 5 · to 15')).toBeVisible();
+  await expect(coach.control('Pass 3')).toBeEnabled();
+  await coach.tap(...Array(8).fill('Point us'));
+  await expect(coach.text('Change ends')).toBeVisible();
+});
+
+test('check 6 and check 7: a side-out rotates, and Undo turns it back @tablet', async ({
+  coach,
+  live,
+}) => {
+  await live.resume(play(startMatch(), `${'tu'.repeat(5)}t`));
+  await expect(coach.text('Rotation 6')).toBeVisible();
+  await live.expectCourt([1, 3, 7, 12, 9, 4]);
+
+  await coach.tap('Point us');
+  await expect(coach.text('Rotation 1')).toBeVisible();
+  await expect(coach.text('#3 to serve')).toBeVisible();
+  await live.expectCourt([3, 7, 12, 9, 4, 1]);
+
+  await coach.tap('Undo');
+  await live.expectScore(5, 6);
+  await live.expectCourt([1, 3, 7, 12, 9, 4]);
+  await expect(coach.control('Pass 3')).toBeVisible();
+  await expect(coach.text('Undid 6–6 · point to us')).toBeVisible();
+  await coach.tap('Redo');
+  await live.expectScore(6, 6);
+});
+
+test('check 8: a killed app resumes at 10–8, pending tags too @tablet', async ({
+  coach,
+  live,
+}) => {
+  await live.resume(play(startMatch(), toScore(9, 7)));
+  await coach.tap('Point us', 'Point them', 'Set');
+  await expect(coach.control('Remove 3 Mia set')).toBeVisible();
+  await live.reload();
+  await live.expectScore(10, 8);
+  await coach.tap('Undo tag', 'Undo');
+  await live.expectScore(10, 7);
+});
+
+test('check 9: four kills in ten attacks is 40% @tablet', async ({
+  coach,
+  live,
+  page,
+}) => {
+  await live.resume(startMatch());
+  await coach.tap('Tag…');
+  await coach.tapInSheet('Attack', /^Zone 4/, 'Neutral');
+  for (const key of [...Array(5).fill('Attack'), ...Array(4).fill('Kill')]) {
+    await coach.tap(/^Zone 4/, key);
+  }
+  await coach.tap('More', 'Match report');
+  const attack = page.getByRole('table', {name: 'Attack'});
+  await expect(
+    attack.getByRole('row', {name: '9 Kim 10 4 0 40% 4/10'}),
+  ).toBeVisible();
+});
+
+test('quick keys work in either order, and say what they wait for', async ({
+  coach,
+  live,
+}) => {
+  await live.resume(startMatch());
+  await coach.tap('Block');
+  await expect(coach.text('Block: tap the player')).toBeVisible();
+  await expect(live.zone(5)).toBeDisabled();
+  await coach.tap(/^Zone 3/);
+  await expect(coach.text('1–0 · 12 Noor block')).toBeVisible();
+
+  await coach.tap('Ace', 'Opp. error', 'Serve error', 'Off court, 18 Jo');
+  await expect(coach.text('18 Jo: choose an action')).toBeVisible();
+  await expect(coach.control('Block')).toBeDisabled();
+  await coach.tap('Pass error');
+  await expect(coach.text('3–2 · 18 Jo pass error')).toBeVisible();
+  await coach.tap('Pass 2', /^Zone 6/, 'Remove 1 Ivy pass 2', 'Point them');
+  await expect(coach.text('3 points lost in a row')).toBeVisible();
+});
+
+test('a point that contradicts the tag asks which is right', async ({
+  coach,
+  live,
+}) => {
+  await live.resume(startMatch());
+  await coach.tap('Tag…');
+  await coach.tapInSheet('Attack', 'Someone on the bench', '8 Eva', 'Success');
+  await expect(coach.text('8 Eva is on the bench')).toBeVisible();
+  await coach.tapInSheet(/^Zone 2/);
+  await live.expectCourt([3, 8, 12, 9, 4, 1]);
+
+  await coach.tap('Point them', 'The tag: point to us');
+  await expect(coach.text('1–0 · 8 Eva kill')).toBeVisible();
+});
+
+test('substitutions and timeouts are counted, reversed and taken back', async ({
+  coach,
+  live,
+}) => {
+  await live.resume(play(startMatch(), 'u'));
+  await coach.tap('Substitution');
+  await coach.tapInSheet(/^Zone 4/, '18 Jo');
+  await expect(
+    coach.text('A libero cannot play in zone 2, 3 or 4.'),
+  ).toBeVisible();
+  await coach.tap('5 Tess', 'Substitution', '9 Kim back for 5 Tess');
+  await expect(coach.control('Substitution')).toContainText('2 used');
+  await coach.tap('Take back', 'Timeout');
+  await coach.field('Timeout note (optional)').fill('Serve short');
+  await coach.tap('Our timeout');
+  await expect(coach.text('Our timeout · Serve short')).toBeVisible();
+  await expect(coach.control('Timeout')).toContainText('1 used');
+  await live.expectCourt([3, 7, 12, 5, 4, 1]);
+  await live.expectScore(1, 0);
+});
+
+test('the libero is changed, taken off and brought on', async ({
+  coach,
+  live,
+}) => {
+  await live.resume(startMatch());
+  await coach.tap('More', 'Libero', 'Change to 18 Jo');
+  await expect(live.zone(6)).toContainText('Jo for 15');
+  await coach.tap('More', 'Libero', 'Take libero off', /^Zone 6/, 'Kill');
+  await expect(coach.text('1–0 · 15 Zoe kill')).toBeVisible();
+  await coach.tap('More', 'Libero');
+  await coach.control('4 Lea').first().tap();
+  await live.expectCourt([3, 7, 12, 9, 1, 15]);
+  await expect(coach.control('Substitution')).toContainText('0 used');
+});
+
+test('a libero who reaches the net is asked about without stopping the score', async ({
+  coach,
+  live,
+}) => {
+  const zones = [3, 7, 12, 9, 1, 4].map(shirt);
+  await live.resume(startMatch({lineup: {...firstSix, zones, libero: null}}));
+  await coach.tap(
+    'Point them',
+    'Point us',
+    'Point us',
+    'Who comes on?',
+    '15 Zoe',
+  );
+  await live.expectCourt([7, 12, 9, 15, 4, 3]);
+  await live.expectScore(2, 1);
+});
+
+test('taps after a set’s last point press nothing', async ({
+  coach,
+  live,
+  page,
+}) => {
+  await live.resume(play(startMatch(), toScore(0, 24)));
+  const undoKey = await live.placeOf('Undo');
+  const nextSetButton = await live.placeOf('Timeout');
+  await live.press('Point them');
+  for (const {x, y} of Array(4).fill([undoKey, nextSetButton]).flat()) {
+    await live.press('Point them');
+    await page.touchscreen.tap(x, y);
+    await page.waitForTimeout(100);
+  }
+  await expect(coach.text('Set 1 lost 0–25')).toBeVisible();
+  await coach.tap('Close', 'Set summary', 'Next set', 'Undo');
+  await live.expectScore(0, 24);
+});
+
+test('the last point leads to the report, whose Undo reopens the match', async ({
+  coach,
+  live,
+}) => {
+  await live.resume(
+    play(startMatch({bestOf: 3}), `${toScore(25, 0)}|${toScore(24, 0)}`),
+  );
+  await expect(coach.text('Match point')).toBeVisible();
+  await coach.tap('Point us');
+  await expect(coach.text('No MVP')).toBeVisible();
+  await coach.tap('Undo last rally', 'Undo rally');
+  await live.expectScore(24, 0);
+  await coach.tap('More', 'Abandon match', 'Abandon');
+  await expect(coach.text('Abandoned')).toBeVisible();
+  await coach.tap('Back');
+  await expect(coach.control('New match')).toBeVisible();
+  await expect(coach.control('Resume')).toHaveCount(0);
+});
+
+test('200 taps at full speed, with Undo, lose and double nothing', async ({
+  coach,
+  live,
+}) => {
+  await live.resume(startMatch());
+  const random = seededRandom(5);
+  const keys = {u: 'Point us', t: 'Point them', undo: 'Undo'};
+  const places = [];
+  let points = '';
+  while (places.length < 200) {
+    const key = random.chance(points.length / 24)
+      ? 'undo'
+      : random.pick(['u', 't']);
+    points = key === 'undo' ? points.slice(0, -1) : points + key;
+    places.push(await live.placeOf(keys[key]));
+  }
+  // Nothing waits for the page between two touches.
+  await Promise.all(
+    places.flatMap(place => [
+      coach.touch('touchStart', place),
+      coach.touch('touchEnd'),
+    ]),
+  );
+  await coach.tap('Set');
+  await expect(coach.control('Undo tag')).toBeVisible();
+
+  await live.reload();
+  await coach.tap('Undo tag');
+  for (; points.length > 0; points = points.slice(0, -1)) {
+    const {scoreUs, scoreThem} = setOf(play(startMatch(), points));
+    await live.expectScore(scoreUs, scoreThem);
+    await live.press('Undo');
+  }
+  await live.expectScore(0, 0);
+});
+
+test('a failed write shows a notice, and the next tap saves everything', async ({
+  coach,
+  live,
+  page,
+}) => {
+  await live.resume(startMatch());
+  const restore = await page.evaluateHandle(() => {
+    const {put} = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('Full', 'QuotaExceededError');
+    };
+    return () => (IDBObjectStore.prototype.put = put);
+  });
+  await coach.tap('Point us');
+  await expect(coach.text('Not saved yet')).toBeVisible();
+  await restore.evaluate(call => call());
+  await coach.tap('Point them');
+  await expect(coach.text('Not saved yet')).toHaveCount(0);
+  await live.reload();
+  await live.expectScore(1, 1);
+});
+
+for (const reducedMotion of ['no-preference', 'reduce'] as const) {
+  test(`tiles on a side-out, with motion set to ${reducedMotion}`, async ({
+    coach,
+    live,
+    page,
+  }) => {
+    await page.emulateMedia({reducedMotion});
+    await live.resume(startMatch({firstServe: 'them'}));
+    const offsets = await live.zone(1).evaluateHandle(zone => {
+      const seen = [0];
+      const top = node => node.getBoundingClientRect().top;
+      new MutationObserver(() =>
+        seen.push(top(zone.firstChild) - top(zone)),
+      ).observe(zone.firstChild, {attributes: true});
+      return seen;
+    });
+    await coach.tap('Point us');
+    await page.waitForTimeout(600);
+    const seen = await offsets.jsonValue();
+    // Zone 1's new player comes down from zone 2.
+    expect(Math.min(...seen) < -10).toBe(reducedMotion !== 'reduce');
+    expect(seen.at(-1)).toBe(0);
+  });
+}
