@@ -4,13 +4,17 @@ import type {ReactNode} from 'react';
 import {ConfirmSheet} from 'components/ConfirmSheet';
 import {Notice} from 'components/Notice';
 import {Table} from 'components/Table';
-import type {Backup, BackupClub} from 'data/backup/format';
+import type {BackupClub} from 'data/backup/format';
 import {t} from 'i18n';
 import {dayOf, formatDay} from 'i18n/days';
 
 export interface Holdings {
   club: BackupClub;
   matches: readonly {id: string}[];
+}
+
+export interface BackupPreview extends Holdings {
+  exportedAt: string;
 }
 
 const KINDS = ['teams', 'players', 'lineups', 'matches'] as const;
@@ -23,7 +27,7 @@ function countOf(
 }
 
 interface ImportQuestionProps {
-  backup: Backup;
+  backup: BackupPreview;
   /** Null when what is on the device cannot be read. */
   onDevice: Holdings | null;
   onConfirm(): void;

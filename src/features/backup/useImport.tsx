@@ -1,4 +1,4 @@
-import {useState, type ReactNode} from 'react';
+import {useRef, useState, type ReactNode} from 'react';
 
 import type {OnProgress} from 'data/backup/batches';
 import type {Backup} from 'data/backup/format';
@@ -6,7 +6,11 @@ import {readBackup} from 'data/backup/readBackup';
 import {t} from 'i18n';
 import {useServices} from 'services';
 
-import {ImportQuestion, type Holdings} from './ImportQuestion';
+import {
+  ImportQuestion,
+  type BackupPreview,
+  type Holdings,
+} from './ImportQuestion';
 import type {Transfer} from './useTransfer';
 
 export interface Import {
@@ -22,31 +26,43 @@ export function useImport(
   restore: (backup: Backup, onProgress: OnProgress) => Promise<void>,
 ): Import {
   const {files} = useServices();
-  const [checked, setChecked] = useState<Backup | null>(null);
+  // Kept out of props: the sheet library holds on to those of its last sheet.
+  const checked = useRef<Backup | null>(null);
+  const [preview, setPreview] = useState<BackupPreview | null>(null);
+
+  function askAbout(backup: Backup | null): void {
+    checked.current = backup;
+    setPreview(
+      backup && {...backup, matches: backup.matches.map(({id}) => ({id}))},
+    );
+  }
 
   function start(): void {
     transfer.run('checking', async onProgress => {
       const file = await files.pick();
-      setChecked(file && (await readBackup(file, onProgress)));
+      askAbout(file && (await readBackup(file, onProgress)));
     });
   }
 
-  function replaceWith(backup: Backup): void {
-    setChecked(null);
-    transfer.run('importing', async onProgress => {
-      await restore(backup, onProgress);
-      return t('settings.imported', {count: backup.matches.length});
-    });
+  function confirm(): void {
+    const backup = checked.current;
+    askAbout(null);
+    if (backup) {
+      transfer.run('importing', async onProgress => {
+        await restore(backup, onProgress);
+        return t('settings.imported', {count: backup.matches.length});
+      });
+    }
   }
 
   return {
     start,
-    question: checked && (
+    question: preview && (
       <ImportQuestion
-        backup={checked}
+        backup={preview}
         onDevice={onDevice}
-        onConfirm={() => replaceWith(checked)}
-        onCancel={() => setChecked(null)}
+        onConfirm={confirm}
+        onCancel={() => askAbout(null)}
       />
     ),
   };
