@@ -294,7 +294,7 @@ export const tactics = {
     overall: 'Overall',
     sets: 'Sets won–lost',
     unplayed: '%{name} has no finished match yet',
-    unplayedHint: 'Play some sets with it, or choose another lineup above.',
+    unplayedHint: 'Finish a match with it, or choose another lineup above.',
     better: '%{name} has done better on %{serve}',
     betterHint:
       '%{rate} against %{other} is unlikely to be luck, but the two may have met different opponents.',
