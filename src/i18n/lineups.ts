@@ -26,9 +26,13 @@ export function labelIn(roster: Roster, id: PlayerId): string {
   return playerLabel(playerIn(roster, id));
 }
 
-/** Short enough for two chips side by side on a small phone. */
+/** Short enough for two chips side by side on a small phone, and cut after a word if it can be. */
 export function shortLabelIn(roster: Roster, id: PlayerId): string {
-  return truncate(labelIn(roster, id), {length: 12, omission: '…'});
+  return truncate(labelIn(roster, id), {
+    length: 12,
+    omission: '…',
+    separator: /(?<=\S{3}) /,
+  });
 }
 
 /** "2, 3 and 5". */

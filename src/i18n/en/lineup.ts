@@ -12,6 +12,7 @@ export const lineup = {
   sound: 'Pairs stand opposite',
   advice: {
     noSetter: 'No setter',
+    unpairedLibero: 'Libero needs a partner',
     settersApart: 'Setters are not opposite',
     middlesApart: 'Middles are not opposite',
     outsidesApart: 'Outsides are not opposite',
@@ -129,7 +130,8 @@ export const lineup = {
     noSetter: 'no setter',
     attackers: {one: '1 front attacker', other: '%{count} front attackers'},
     formation: 'Receive formation',
-    overlap: 'Overlap to fix',
+    formationShort: 'Formation',
+    overlap: 'Fix overlap',
     firstRound:
       'The first time round in a set, with each planned substitution made when due.',
   },

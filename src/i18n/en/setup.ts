@@ -9,6 +9,7 @@ export const setup = {
   bestOf: 'Best of %{sets}',
   lineup: 'Lineup',
   start: 'Start',
+  noLiberoPlan: 'No libero plan',
   adjust: 'Change for this match',
   thisSetOnly: 'Changes here leave the saved lineup as it is.',
   fillToStart: '%{empty} Fill all six to start.',

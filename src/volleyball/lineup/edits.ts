@@ -1,6 +1,7 @@
 import {planCovering} from '../match/court';
 import {isLibero, type PlayerId, type Roster, type RosterPlayer} from '../team';
 import {turned, ZONES} from '../zones';
+import {withLiberoPlan} from './liberoPlan';
 import {zonesProblem, type LineupDraft, type ZonesProblem} from './plan';
 
 export type Refusal = Exclude<ZonesProblem, 'emptyZone'>;
@@ -87,11 +88,11 @@ function withPartsTraded(
           }
         : libero,
     leadSetterId: leadSetterId && isAlike ? traded(leadSetterId) : leadSetterId,
-    substitutions: substitutions.map(planned => ({
-      ...planned,
-      inId: traded(planned.inId),
-      outId: traded(planned.outId),
-    })),
+    substitutions: substitutions.map(planned =>
+      planned.outId === outId
+        ? {...planned, inId: traded(planned.inId), outId: inId}
+        : planned,
+    ),
     passers: passers && passers.map(traded),
   };
 }
@@ -143,5 +144,5 @@ export function withLiberoPartner(
     liberoId,
     partnerId,
   );
-  return withoutStalePlans({...lineup, zones, libero});
+  return withoutStalePlans(withLiberoPlan({...lineup, zones}, libero));
 }

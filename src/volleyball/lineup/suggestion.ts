@@ -1,4 +1,4 @@
-import minBy from 'lodash/minBy';
+import clamp from 'lodash/clamp';
 import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
 
@@ -20,7 +20,7 @@ const LANES = [
   [34, 70],
   [22, 50, 78],
   [18, 38, 62, 82],
-  [14, 30, 50, 70, 86],
+  [14, 32, 50, 68, 86],
   [14, 26, 42, 58, 74, 86],
 ];
 const SETTING_SPOT = {x: 62, y: 10};
@@ -86,7 +86,10 @@ function wishOf(zone: number, setter: number | null, placed: Placed): Spot {
     return SETTING_SPOT;
   }
   return partnerSpot
-    ? {x: partnerSpot.x + (zone === 5 ? -12 : 12), y: partnerSpot.y + 16}
+    ? {
+        x: clamp(partnerSpot.x + (zone === 5 ? -12 : 12), 10, 90),
+        y: partnerSpot.y + 16,
+      }
     : {x: zone === 5 ? 38 : SETTING_SPOT.x, y: 26};
 }
 
@@ -102,22 +105,37 @@ function isClearOf(zone: number, spot: Spot, placed: Placed): boolean {
   });
 }
 
-/**
- * The passers share the width of the court. The setter, then each other player,
- * takes the legal spot nearest to where they would like to be. Arguments are zones.
- */
+/** The legal spot nearest to a wish that still leaves one for each player yet to be placed. */
+function bestSpot(zone: number, wish: Spot, placed: Placed): Spot {
+  const suits = (spot: Spot): boolean => {
+    if (!isClearOf(zone, spot, placed)) {
+      return false;
+    }
+    const taken = new Map(placed).set(zone, spot);
+    return ZONES.every(
+      later =>
+        taken.has(later) || GRID.some(left => isClearOf(later, left, taken)),
+    );
+  };
+  return suits(wish)
+    ? wish
+    : (sortBy(GRID, spot => distance(spot, wish)).find(suits) ?? wish);
+}
+
+/** The passers share the width of the court, the setter is placed next, and then the rest. Arguments are zones. */
 export function suggestedFormation(
   passers: number[],
   setter: number | null,
 ): Formation {
-  const placed = passingLine(passers, setter);
-  const others = ZONES.filter(zone => !placed.has(zone));
-  for (const zone of sortBy(others, other => other !== setter)) {
-    const wish = wishOf(zone, setter, placed);
-    const free = isClearOf(zone, wish, placed)
-      ? [wish]
-      : GRID.filter(spot => isClearOf(zone, spot, placed));
-    placed.set(zone, minBy(free, spot => distance(spot, wish)) ?? wish);
+  const line = passingLine(passers, setter);
+  const placed: Placed = new Map();
+  const order = sortBy(ZONES, [
+    zone => !line.has(zone),
+    zone => zone !== setter,
+  ]);
+  for (const zone of order) {
+    const wish = line.get(zone) ?? wishOf(zone, setter, placed);
+    placed.set(zone, bestSpot(zone, wish, placed));
   }
   return sortBy([...placed], ([zone]) => zone).map(([, {x, y}]) => ({
     x: x / 100,

@@ -1,12 +1,16 @@
+import compact from 'lodash/compact';
+
 import {isSetter, type Position, type Roster} from '../team';
 import {oppositeZone, ZONES} from '../zones';
+import {unpairedLibero} from './edits';
 import type {LineupDraft} from './plan';
 
 export const SYSTEMS = ['5-1', '6-2', '4-2'] as const;
 const PAIRED_POSITIONS = ['setter', 'middle', 'outside'] as const;
 
 export type System = (typeof SYSTEMS)[number];
-export type Advice = 'noSetter' | `${(typeof PAIRED_POSITIONS)[number]}sApart`;
+export type Advice =
+  'noSetter' | 'unpairedLibero' | `${(typeof PAIRED_POSITIONS)[number]}sApart`;
 
 function zonesOf(
   {zones}: LineupDraft,
@@ -49,5 +53,9 @@ export function adviceOn(lineup: LineupDraft, roster: Roster): Advice[] {
   const lacksSetter = lineup.zones.every(
     id => id !== null && !isSetter(roster, id),
   );
-  return lacksSetter ? ['noSetter', ...apart] : apart;
+  return compact<Advice>([
+    unpairedLibero(lineup, roster) !== null && 'unpairedLibero',
+    lacksSetter && 'noSetter',
+    ...apart,
+  ]);
 }
