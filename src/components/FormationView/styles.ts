@@ -43,8 +43,8 @@ export const useStyles = makeStyles(({colors, radius, isTablet}) => {
     },
     zone: {
       position: 'absolute',
-      top: -badge / 3,
-      left: -badge / 3,
+      top: -badge / 2,
+      left: -badge / 2,
       width: badge,
       height: badge,
       alignItems: 'center',

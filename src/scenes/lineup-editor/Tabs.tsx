@@ -6,7 +6,7 @@ import {t} from 'i18n';
 
 import {useStyles} from './styles';
 
-const TABS = ['court', 'rotations', 'receive'] as const;
+const TABS = ['court', 'rotations', 'receive', 'record'] as const;
 
 export type Tab = (typeof TABS)[number];
 

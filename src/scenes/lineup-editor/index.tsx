@@ -1,8 +1,9 @@
 import {useState, type ReactNode} from 'react';
-import {ScrollView} from 'react-native';
+import {ScrollView, View} from 'react-native';
 
 import {Button, IconButton} from 'components/Button';
 import {EmptyState} from 'components/EmptyState';
+import {LineupRecord} from 'components/LineupRecord';
 import {Notice} from 'components/Notice';
 import {Screen} from 'components/Screen';
 import {t} from 'i18n';
@@ -31,6 +32,13 @@ export function LineupEditorScene(
   function page(): ReactNode {
     if (tab === 'court') {
       return <CourtTab teamId={teamId} editor={editor} />;
+    }
+    if (tab === 'record') {
+      return (
+        <View style={styles.record}>
+          <LineupRecord teamId={teamId} lineupId={editor.lineupId} />
+        </View>
+      );
     }
     if (!plan) {
       return (

@@ -2,6 +2,7 @@ import isEqual from 'lodash/isEqual';
 import {useMemo, useState} from 'react';
 
 import type {LineupEditProps} from 'components/LineupBoard';
+import {turnLineup} from 'volleyball/lineup/edits';
 import {
   planOfZones,
   type LineupDraft,
@@ -20,6 +21,7 @@ export interface Draft {
   isChanged: boolean;
   canUndo: boolean;
   undo(): void;
+  turn(steps: number): void;
 }
 
 /** Unsaved edits to a lineup, or to an empty court. They start afresh when it is handed another one. */
@@ -44,6 +46,7 @@ export function useLineupDraft(
     board: {lineup, roster, onChange},
     plan,
     isChanged: !isEqual(latest, original),
+    turn: steps => onChange(turnLineup(lineup, steps, roster).lineup),
     canUndo: versions.length > 1,
     undo: () => keep(all => all.slice(0, Math.max(1, all.length - 1))),
   };

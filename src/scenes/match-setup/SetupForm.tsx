@@ -15,6 +15,7 @@ import type {BestOf} from 'volleyball/scoring';
 import {MAX_MATCH_PLAYERS, MIN_MATCH_PLAYERS, type Team} from 'volleyball/team';
 
 import {FirstServeChoice} from './FirstServeChoice';
+import {NamedChoice} from './NamedChoice';
 import {StartingLineup} from './StartingLineup';
 import {useMatchSetup, type MatchSetup} from './useMatchSetup';
 
@@ -83,8 +84,8 @@ export function SetupForm({
         autoCapitalize="words"
         returnKeyType="done"
       />
-      <Choice
-        label={t('setup.team')}
+      <NamedChoice
+        title={t('setup.team')}
         options={teams.map(({id, name}) => ({value: id, label: name}))}
         value={team.id}
         onChange={teamId => navigation.setParams({teamId})}
@@ -116,7 +117,9 @@ export function SetupForm({
     <Screen wide title={t('setup.title')} footer={<Footer setup={setup} />}>
       <Panes
         first={match}
-        second={setup.lineup && <StartingLineup setup={setup} />}
+        second={
+          setup.lineup && <StartingLineup teamId={team.id} setup={setup} />
+        }
       />
       {setup.leaveQuestion}
     </Screen>

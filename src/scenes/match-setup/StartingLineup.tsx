@@ -2,34 +2,44 @@ import {useState, type ReactNode} from 'react';
 import {Keyboard} from 'react-native';
 
 import {Button} from 'components/Button';
-import {Choice} from 'components/Choice';
 import {SmallCourt} from 'components/Court/SmallCourt';
 import {Row, Stack} from 'components/Layout';
 import {LineupBoard} from 'components/LineupBoard';
 import {LineupPlans} from 'components/LineupPlans';
 import {Panel} from 'components/Panel';
+import {StartAdvice} from 'components/StartAdvice';
 import {Text} from 'components/Text';
 import {t} from 'i18n';
 import {changesByNumber, liberoInWords, systemInWords} from 'i18n/lineups';
 import {useTheme} from 'theme';
+import {SET_TARGET} from 'volleyball/scoring';
 
+import {NamedChoice} from './NamedChoice';
 import type {MatchSetup} from './useMatchSetup';
 
+interface StartingLineupProps {
+  teamId: string;
+  setup: MatchSetup;
+}
+
 /** The chosen lineup at a glance, which opens into the board for a change on the day. */
-export function StartingLineup({setup}: {setup: MatchSetup}): ReactNode {
-  const courtWidth = useTheme().isTablet ? 180 : 132;
+export function StartingLineup({
+  teamId,
+  setup,
+}: StartingLineupProps): ReactNode {
+  const courtWidth = useTheme().isTablet ? 198 : 132;
   const [isAdjusting, setIsAdjusting] = useState(false);
   const {draft} = setup;
   const {lineup, roster} = draft.board;
   const plans = [
-    liberoInWords(lineup.libero, roster),
+    liberoInWords(lineup.libero, roster) || t('setup.noLiberoPlan'),
     changesByNumber(lineup.substitutions, roster),
   ].filter(Boolean);
 
   return (
     <>
-      <Choice
-        label={t('setup.lineup')}
+      <NamedChoice
+        title={t('setup.lineup')}
         options={setup.lineups.map(({id, name}) => ({value: id, label: name}))}
         value={setup.lineup?.id}
         onChange={lineupId => setup.choose({lineupId})}
@@ -73,6 +83,16 @@ export function StartingLineup({setup}: {setup: MatchSetup}): ReactNode {
             }}
           />
         </Panel>
+      )}
+      {draft.plan && (
+        <StartAdvice
+          teamId={teamId}
+          plan={draft.plan}
+          roster={roster}
+          firstServe={setup.choices.firstServe}
+          target={SET_TARGET}
+          onTurn={draft.turn}
+        />
       )}
     </>
   );

@@ -1,16 +1,17 @@
 import type {ReactNode} from 'react';
 
 import {Button, IconButton} from 'components/Button';
-import {Choice} from 'components/Choice';
 import {CourtPanes} from 'components/CourtPanes';
 import {LineupBoard} from 'components/LineupBoard';
 import {LineupPlans} from 'components/LineupPlans';
 import {MatchGate} from 'components/MatchGate';
 import {Notice} from 'components/Notice';
 import {Screen} from 'components/Screen';
+import {StartAdvice} from 'components/StartAdvice';
 import {Text} from 'components/Text';
 import {t} from 'i18n';
 import {FirstServeChoice} from 'scenes/match-setup/FirstServeChoice';
+import {NamedChoice} from 'scenes/match-setup/NamedChoice';
 import type {SceneProps} from 'scenes/routes';
 import type {MatchRecord} from 'volleyball/match/record';
 import {targetOfSet} from 'volleyball/scoring';
@@ -33,8 +34,8 @@ function NextSetForm({record, navigation}: NextSetFormProps): ReactNode {
         <Text variant="label">{t('setup.nextSet.toss', {target})}</Text>
       )}
       <FirstServeChoice value={next.firstServe} onChange={next.chooseServe} />
-      <Choice
-        label={t('setup.lineup')}
+      <NamedChoice
+        title={t('setup.lineup')}
         options={[
           {
             value: null,
@@ -74,6 +75,17 @@ function NextSetForm({record, navigation}: NextSetFormProps): ReactNode {
         <Text variant="caption" tone="muted">
           {t('setup.thisSetOnly')}
         </Text>
+        {draft.plan && next.firstServe && (
+          <StartAdvice
+            teamId={record.teamId}
+            plan={draft.plan}
+            roster={draft.board.roster}
+            firstServe={next.firstServe}
+            target={target}
+            record={record}
+            onTurn={draft.turn}
+          />
+        )}
         <LineupPlans {...draft.board} />
       </CourtPanes>
       {next.leaveQuestion}

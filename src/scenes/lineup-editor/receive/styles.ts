@@ -10,7 +10,7 @@ const MAX_SIDE = 560;
 function courtSideIn({width, height, space, isShort}: Theme): number {
   const room =
     width > height
-      ? Math.min(0.42 * width, height - (isShort ? 70 : 230))
+      ? Math.min((isShort ? 0.42 : 0.47) * width, height - (isShort ? 70 : 230))
       : Math.min(width - 2 * space.md, height - 350);
   return clamp(room, MIN_SIDE, MAX_SIDE);
 }

@@ -33,24 +33,22 @@ export function RotationCard({
   const theme = useTheme();
   const {court, changes} = rotation;
   const facts = rotationFacts(rotation);
-  const news = dotted(
+  const news = [
     changesByNumber(changes, roster),
     court.serving === 'us' && serverInWords(court.onCourt[0], roster),
-  );
+  ].filter(Boolean);
+  const {columns, courtWidth} = gridIn(theme);
+  const link = columns > 2 && !theme.isTablet ? 'formationShort' : 'formation';
   const tone = hasOverlap ? 'warning' : 'text';
   return (
     <Touchable style={[panel, styles.card]} onPress={onPress}>
       <Text variant="label" align="center">
         {t('common.rotation', {number: court.rotation})}
       </Text>
-      <SmallCourt
-        zones={court.onCourt}
-        roster={roster}
-        width={gridIn(theme).courtWidth}
-      />
-      {news !== '' && (
+      <SmallCourt zones={court.onCourt} roster={roster} width={courtWidth} />
+      {news.length > 0 && (
         <Text variant="captionBold" tone="usText" align="center">
-          {news}
+          {news.join('\n')}
         </Text>
       )}
       <Text variant="caption" tone="muted" align="center">
@@ -63,7 +61,7 @@ export function RotationCard({
             tone={tone}
             align="center"
             style={styles.linkText}>
-            {t(`lineup.rotations.${hasOverlap ? 'overlap' : 'formation'}`)}
+            {t(`lineup.rotations.${hasOverlap ? 'overlap' : link}`)}
           </Text>
           <Icon name="chevron-right" size={14} tone={tone} />
         </Row>

@@ -2,7 +2,7 @@ import {makeStyles, type Theme} from 'theme';
 import {COLUMN_WIDTH} from 'theme/tokens';
 
 /** What the screen, and then each card, needs in height besides the courts. */
-const SCREEN_CHROME = 270;
+const SCREEN_CHROME = 284;
 const CARD_CHROME = 5.9;
 const MIN_COURT_WIDTH = 96;
 
