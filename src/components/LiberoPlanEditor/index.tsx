@@ -8,6 +8,7 @@ import {Text} from 'components/Text';
 import {t} from 'i18n';
 import {planForLibero, withCoverToggled} from 'volleyball/lineup/liberoPlan';
 import type {LiberoPlan} from 'volleyball/lineup/plan';
+import {liberosOf} from 'volleyball/match/libero';
 import {isLibero, type PlayerId, type Roster} from 'volleyball/team';
 
 interface LiberoPlanEditorProps {
@@ -25,7 +26,7 @@ export function LiberoPlanEditor({
   roster,
   onChange,
 }: LiberoPlanEditorProps): ReactNode {
-  const liberos = [...roster.keys()].filter(id => isLibero(roster, id));
+  const liberos = liberosOf(roster);
   const starters = zones
     .filter(id => id !== null)
     .filter(id => !isLibero(roster, id));

@@ -6,7 +6,7 @@ import {Row} from 'components/Layout';
 import {Notice} from 'components/Notice';
 import {FIXED_BOX_TEXT_SCALE, Text} from 'components/Text';
 import {t} from 'i18n';
-import {labelIn} from 'i18n/lineups';
+import {shortLabelIn} from 'i18n/lineups';
 import type {Roster} from 'volleyball/team';
 
 import {BENCH} from './geometry';
@@ -17,7 +17,7 @@ function nextStep({place, playerId}: Tile, roster: Roster): string {
   if (playerId === null) {
     return t('lineup.board.hintForZone', {zone: place});
   }
-  const player = labelIn(roster, playerId);
+  const player = shortLabelIn(roster, playerId);
   return place === BENCH
     ? t('lineup.board.hintForReserve', {player})
     : t('lineup.board.hintForStarter', {player});

@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 
-import {Choice} from 'components/Choice';
+import {SideChoice} from 'components/SideChoice';
 import {t} from 'i18n';
-import {SIDES, type Side} from 'volleyball/scoring';
+import type {Side} from 'volleyball/scoring';
 
 interface FirstServeChoiceProps {
   value: Side | undefined;
@@ -10,11 +10,5 @@ interface FirstServeChoiceProps {
 }
 
 export function FirstServeChoice(props: FirstServeChoiceProps): ReactNode {
-  return (
-    <Choice
-      label={t('setup.firstServe')}
-      options={SIDES.map(value => ({value, label: t(`setup.serves.${value}`)}))}
-      {...props}
-    />
-  );
+  return <SideChoice ofServe label={t('setup.firstServe')} {...props} />;
 }

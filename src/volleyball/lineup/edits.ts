@@ -88,11 +88,14 @@ function withPartsTraded(
           }
         : libero,
     leadSetterId: leadSetterId && isAlike ? traded(leadSetterId) : leadSetterId,
-    substitutions: substitutions.map(planned =>
-      planned.outId === outId
-        ? {...planned, inId: traded(planned.inId), outId: inId}
-        : planned,
-    ),
+    // A substitute who now starts no longer comes on for someone else.
+    substitutions: substitutions
+      .filter(planned => planned.inId !== inId || planned.outId === outId)
+      .map(planned => ({
+        ...planned,
+        inId: traded(planned.inId),
+        outId: traded(planned.outId),
+      })),
     passers: passers && passers.map(traded),
   };
 }
