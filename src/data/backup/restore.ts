@@ -1,4 +1,7 @@
-import {replaceAllData} from 'data/redux/dataReplaced';
+import difference from 'lodash/difference';
+
+import {purchaseChecked} from 'data/redux/club';
+import {dataReplaced} from 'data/redux/dataReplaced';
 import type {AppThunk} from 'data/redux/store';
 import {clubSchema} from 'data/schemas/club';
 import {replaceStored, type Replacement} from 'data/storage/replace';
@@ -26,12 +29,19 @@ export function restoreBackup(
   backup: Backup,
   onProgress: OnProgress,
 ): AppThunk<Promise<void>> {
-  return (dispatch, getState) => {
-    const {purchases} = getState().club;
-    return dispatch(
-      replaceAllData(replacementBy(backup, purchases, onProgress)),
+  return (dispatch, getState, {storage}) =>
+    storage.replaceAll(
+      replacementBy(backup, getState().club.purchases, onProgress),
+      state => {
+        // The app store may have answered while the matches were written.
+        const news = difference(
+          getState().club.purchases,
+          state.club.purchases,
+        );
+        dispatch(dataReplaced(state));
+        news.forEach(purchase => dispatch(purchaseChecked(purchase)));
+      },
     );
-  };
 }
 
 async function salvagePurchases(database: Database): Promise<Purchase[]> {

@@ -3,6 +3,7 @@ import noop from 'lodash/noop';
 import {readBackup} from 'data/backup/readBackup';
 import {restoreBackup, restoreOverUnreadable} from 'data/backup/restore';
 import {writeRawRows} from 'data/backup/writeRawRows';
+import {purchaseChecked} from 'data/redux/club';
 import {CLUB_KEY, INDEX_KEY} from 'data/storage/rows';
 
 import {club, team} from '../../../dev/demo/club';
@@ -16,7 +17,7 @@ import {
 import {MemoryDatabase} from '../../support/MemoryDatabase';
 import {play} from '../../support/play';
 import {seededDatabase} from '../../support/seed';
-import {everythingIn, launch} from '../../support/store';
+import {everythingIn, launch, settled} from '../../support/store';
 
 const purchases = [
   {productId: 'csv_export', active: true, checkedAt: team.createdAt},
@@ -119,6 +120,19 @@ test('an import neither grants nor removes purchases', async () => {
   const edited = {...JSON.parse(file), club: {...club, purchases}};
   expect(await importInto(other, JSON.stringify(edited))).toBeNull();
   expect(other.getState().club.purchases).toEqual([]);
+});
+
+test('a purchase made during an import is kept', async () => {
+  const database = await seededDatabase();
+  const store = await launch(database);
+  const importing = store.dispatch(restoreBackup(backup, noop));
+  store.dispatch(purchaseChecked(purchases[0]));
+  await importing;
+  await settled();
+  expect((await afterRestart(database)).club).toEqual({
+    ...backup.club,
+    purchases,
+  });
 });
 
 describe('a database that will not open', () => {
