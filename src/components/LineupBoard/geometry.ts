@@ -32,7 +32,7 @@ function courtHeightIn({isTablet, isShort, height}: Theme): number {
   return Math.round(Math.max(MIN_COURT_HEIGHT, isShort ? height - 250 : share));
 }
 
-/** A phone's bench is one row that scrolls, with half a tile showing to say so. A tablet's wraps. */
+/** A bench too long for its rows scrolls sideways, with half a tile showing to say so. */
 export function boardGeometry(
   theme: Theme,
   width: number,
@@ -41,8 +41,9 @@ export function boardGeometry(
   const gap = theme.isTablet ? theme.space.sm : 6;
   const minTileWidth = theme.isTablet ? 72 : 62;
   const fitting = Math.max(1, Math.floor((width + gap) / (minTileWidth + gap)));
-  const scrolls = !theme.isTablet && benchSize > fitting;
-  const columns = scrolls ? benchSize : fitting;
+  const maxRows = theme.isTablet ? 2 : 1;
+  const scrolls = benchSize > maxRows * fitting;
+  const columns = scrolls ? Math.ceil(benchSize / maxRows) : fitting;
   const pitch = Math.floor((width + gap) / (scrolls ? fitting - 0.5 : fitting));
   const rows = Math.max(1, Math.ceil(benchSize / columns));
   const tileHeight = minTileWidth + (theme.isShort ? 0 : 8);

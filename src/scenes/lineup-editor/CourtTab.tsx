@@ -38,6 +38,8 @@ export function CourtTab({teamId, editor}: CourtTabProps): ReactNode {
           label={t('lineup.name')}
           control={editor.control}
           name="name"
+          // Save from another tab comes back here, and must show the error.
+          autoFocus={editor.hasBadName}
           selectTextOnFocus
           returnKeyType="done"
         />

@@ -18,6 +18,7 @@ export interface LineupEditor extends Draft {
   lineupId: string;
   name: string;
   control: NameForm['control'];
+  hasBadName: boolean;
   tab: Tab;
   /** Why the last Save was refused, until the next edit. */
   refusal: string | null;
@@ -70,6 +71,7 @@ export function useLineupEditor({
     lineupId: id,
     name: watch('name').trim() || t('lineup.defaultName'),
     control,
+    hasBadName: formState.errors.name !== undefined,
     tab,
     refusal:
       refused === board.lineup

@@ -1,6 +1,6 @@
 import {planCovering} from '../match/court';
 import {isLibero, type PlayerId, type Roster, type RosterPlayer} from '../team';
-import {turned, ZONES} from '../zones';
+import {oppositeZone, turned, ZONES} from '../zones';
 import {withLiberoPlan} from './liberoPlan';
 import {zonesProblem, type LineupDraft, type ZonesProblem} from './plan';
 
@@ -49,6 +49,37 @@ export function withoutStalePlans(lineup: LineupDraft): LineupDraft {
     substitutions: substitutions.filter(
       ({inId, outId}) => starts(outId) && !starts(inId),
     ),
+  };
+}
+
+/** A player who fills a hole opposite a covered player of the same position is covered too. */
+export function withHolesCovered(
+  before: Placed,
+  lineup: LineupDraft,
+  roster: Roster,
+): LineupDraft {
+  const {zones, libero} = lineup;
+  const covered = ZONES.filter(zone =>
+    libero?.covers.includes(zones[zone - 1] ?? ''),
+  );
+  if (!libero || covered.length !== 1) {
+    return lineup;
+  }
+  const across = oppositeZone(covered[0]);
+  const [player, newcomer] = [covered[0], across].map(zone =>
+    roster.get(zones[zone - 1] ?? ''),
+  );
+  if (
+    !player ||
+    newcomer?.position !== player.position ||
+    before.zones[across - 1] !== null
+  ) {
+    return lineup;
+  }
+  const servesFor = libero.servesFor === player.id ? player.id : null;
+  return {
+    ...lineup,
+    libero: {...libero, covers: [player.id, newcomer.id], servesFor},
   };
 }
 
@@ -121,7 +152,8 @@ export function movePlayer(
   const plan = takesOver
     ? withPartsTraded(lineup, displaced, playerId, roster)
     : lineup;
-  return checked(lineup, {...plan, zones}, roster);
+  const moved = withHolesCovered(lineup, {...plan, zones}, roster);
+  return checked(lineup, moved, roster);
 }
 
 /** Starts the lineup in another rotation. Each formation goes with its six. */

@@ -3,7 +3,13 @@ import sumBy from 'lodash/sumBy';
 
 import {isLibero, type Position, type Roster, type RosterPlayer} from '../team';
 import {isFrontRow, turned, ZONES} from '../zones';
-import {emptyZones, reserves, unpairedLibero, withoutStalePlans} from './edits';
+import {
+  emptyZones,
+  reserves,
+  unpairedLibero,
+  withHolesCovered,
+  withoutStalePlans,
+} from './edits';
 import type {LineupDraft} from './plan';
 import type {System} from './system';
 
@@ -71,9 +77,10 @@ export function filledLineup(
       return {zones, misfits};
     }),
   );
-  return withoutStalePlans({
+  const filled: LineupDraft = {
     ...lineup,
     zones: sortBy(attempts, 'misfits')[0].zones,
     settingRow: system === '4-2' ? 'front' : 'back',
-  });
+  };
+  return withoutStalePlans(withHolesCovered(lineup, filled, roster));
 }

@@ -96,6 +96,12 @@ test('a replacement takes over the plans, and the libero covers only a like play
   expect(move(before, 2, 5).lineup.substitutions).toEqual([]);
 });
 
+test('a middle who fills a hole opposite the covered middle is covered too', () => {
+  const holed = move(firstSix, 12, null).lineup;
+  expect(numbersOf(move(holed, 14, 3).lineup.libero!.covers)).toEqual([15, 14]);
+  expect(numbersOf(move(holed, 5, 3).lineup.libero!.covers)).toEqual([15]);
+});
+
 test('a trip to the bench and back loses no plan', () => {
   const before = planOf({substitutions: [planned(2, 12)]});
   expect(move(move(before, 12, null).lineup, 12, 3).lineup).toEqual(before);
