@@ -28,7 +28,7 @@ export const TAGGED_ENDINGS = {
   them: ['attackError', 'passError', 'serveError', 'blockError', 'setError'],
 } as const;
 
-export const UNTAGGED_ENDINGS = {
+const UNTAGGED_ENDINGS = {
   us: 'untaggedWon',
   them: 'untaggedLost',
 } as const;

@@ -38,7 +38,7 @@ type SetStart = Pick<SetDigest, 'startZones' | 'startSetterZone'>;
 export type Placing = (set: SetStart) => number | null;
 
 /** Group 0 has the setter in the given zone. */
-export function bySetterFrom(zone: number | null): Placing {
+function bySetterFrom(zone: number | null): Placing {
   return ({startSetterZone}) =>
     zone === null || startSetterZone === null
       ? null

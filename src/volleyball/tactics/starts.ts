@@ -32,7 +32,7 @@ export interface LineupOutlook {
 }
 
 /** In the same order however the lineup is turned now: a setter's serve comes first. */
-export function startsOf(plan: LineupPlan, roster: Roster): Start[] {
+function startsOf(plan: LineupPlan, roster: Roster): Start[] {
   const starts = ROTATIONS.map((_, steps): Start => {
     const zones = turned(plan.zones, steps);
     return {

@@ -1,6 +1,6 @@
 import type {Coach} from '../support/Coach';
 
-/** Rotation tactics, a rotation's page and two lineups side by side. */
+/** Rotation tactics, a rotation's page, the lineups' records and the start advice. */
 export async function tour(
   coach: Coach,
   look: (name: string) => Promise<void>,
@@ -42,5 +42,13 @@ export async function tour(
 
   await coach.tap('Compare lineups');
   await lookAt(/^Overall|has no finished match/, 'lineup-comparison');
-  await coach.tap('Back', 'Back', 'Back');
+  await coach.tap('Back', 'Back', 'Lineups', /^First six/, 'Record');
+  await lookAt('Record by rotation', 'lineup-record-by-rotation');
+  await coach.tap('Back', 'Back', 'Back', 'New match', 'Where to start');
+  await coach
+    .control(/^Start with/)
+    .last()
+    .scrollIntoViewIfNeeded();
+  await look('start-advice');
+  await coach.tap('Back');
 }

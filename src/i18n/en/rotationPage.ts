@@ -1,0 +1,70 @@
+export const rotationPage = {
+  choose: 'Rotation shown',
+  serves: '%{player} serves',
+  servesMost: '%{player} served most',
+  usualSix: 'These six played %{count} of its %{total} rallies.',
+  unplayed: 'No rallies in this rotation',
+  unplayedHint: 'Choose another one above, or go back and add more matches.',
+  rates: 'Against the whole team',
+  likelyRange: 'likely range %{low} to %{high}',
+  team: 'team %{rate}',
+  noRallies: 'No rallies on %{serve} yet.',
+  verdict: {
+    weak: 'Clearly below the other rotations.',
+    strong: 'Clearly above the other rotations.',
+    low: 'Below the other rotations so far, but this could be luck.',
+    high: 'Above the other rotations so far, but this could be luck.',
+    level: 'No clear difference from the other rotations.',
+    tooFew: 'Too few rallies to compare with the other rotations.',
+  },
+  worth: {
+    clear: 'Reaching the team’s rate would add about %{sets} won in 100.',
+    unsure:
+      'If the gap is real, closing it would add about %{sets} won in 100.',
+  },
+  closer: 'A closer look',
+  here: 'Here',
+  afterPass: {
+    grade3: 'Side-out after a perfect pass (3)',
+    grade2: 'After a good pass (2)',
+    grade1: 'After a poor pass (1)',
+    grade0: 'After a pass error (0)',
+  },
+  perTurn: 'Points per service turn',
+  seeRun: 'See the longest run',
+  needsPasses:
+    'Grade the passes while you record to see side-out by pass grade and first-ball side-out.',
+  needsAttacks:
+    'First-ball side-out needs the attacks that stayed in play to be tagged too.',
+  endings: {us: 'How points were won', them: 'How points were lost'},
+  noPoints: {
+    us: 'No points were won here.',
+    them: 'No points were lost here.',
+  },
+  untagged: {
+    us: 'No tag says how %{count} of %{total} (%{percent}) ended.',
+    them: 'No tag says how %{count} of %{total} (%{percent}) ended. The opponent’s kills have no tag, so they count here.',
+  },
+  allUntagged: 'Tag how rallies end while you record to see the reasons here.',
+  players: 'Players in this rotation',
+  player: 'Player',
+  column: {
+    attackSuccess: 'Attack',
+    attackErrors: 'Attack errors',
+    receptionAverage: 'Pass',
+    serveEffectiveness: 'Serve',
+  },
+  needsTags:
+    'Tag kills, passes and serves while you record to see each player’s part.',
+  onlyEndings:
+    'Where attacks that stayed in play were not tagged, attack looks better than it was.',
+  trendPooled: 'Each dot adds up as many as %{count} matches.',
+  earlier: {one: 'First match', other: 'First %{count} matches'},
+  later: {one: 'Last match', other: 'Last %{count} matches'},
+  rallies: 'The rallies',
+  rallyMatch: 'Match',
+  olderMatches: 'For older matches, go back and choose their dates.',
+  rallyFilter: 'Rallies shown',
+  noSuchRallies: 'None in this match.',
+  showMore: 'Show all %{count}',
+} as const;
