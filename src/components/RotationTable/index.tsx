@@ -46,6 +46,11 @@ export function balanceCell(points: PointTotals): Figure {
     : {text: formatSigned(won - lost), detail: formatScore(won, lost)};
 }
 
+/** Long counts then wrap at the stroke, and not in the middle of a number. */
+function breakable(counts: string): string {
+  return counts.replace('/', '/\u200b');
+}
+
 function Column({
   text,
   detail,
@@ -68,7 +73,7 @@ function Column({
           tone="muted"
           align="center"
           maxFontSizeMultiplier={FIXED_BOX_TEXT_SCALE}>
-          {detail}
+          {breakable(detail)}
         </Text>
       )}
     </View>

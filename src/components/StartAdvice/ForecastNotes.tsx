@@ -10,10 +10,14 @@ import type {Side} from 'volleyball/scoring';
 import type {StartOutlook} from 'volleyball/tactics/decisions';
 import type {Breakdown} from 'volleyball/tactics/groups';
 
-export function RoughGuess(): ReactNode {
+export function RoughGuess({
+  reason = 'thin',
+}: {
+  reason?: 'thin' | 'mayBeLuck';
+}): ReactNode {
   return (
     <Text variant="captionBold" tone="warning">
-      {t('tactics.start.thin')}
+      {t(`tactics.start.${reason}`)}
     </Text>
   );
 }
@@ -35,7 +39,9 @@ export function ForecastVerdict({
         claim={headline}
         grounds={`${spreadInWords(outlook, firstServe)} ${tossInWords(outlook)}`}
       />
-      {outlook.isThin && <RoughGuess />}
+      {(outlook.isThin || outlook.mayBeLuck) && (
+        <RoughGuess reason={outlook.isThin ? 'thin' : 'mayBeLuck'} />
+      )}
     </Stack>
   );
 }

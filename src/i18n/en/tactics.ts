@@ -103,7 +103,7 @@ export const tactics = {
     tooFewHint:
       'The counts show what has happened so far. Findings appear as you record more.',
     level: 'No rotation stands out',
-    levelHint: 'The gaps between them are no larger than luck often makes.',
+    levelHint: 'The gaps between them are small enough to be luck.',
   },
   chart: {
     rotation: 'Points by rotation',
@@ -171,6 +171,7 @@ export const tactics = {
     inZoneOne: 'In zone 1',
     liberoInFront: 'Puts the libero in the front row',
     thin: 'A rough guess: some rotations have played few rallies.',
+    mayBeLuck: 'A rough guess: no rotation differs clearly from the rest yet.',
     otherLineups:
       'These six have played little together, so other lineups count too, by where the setter stood.',
     basis:

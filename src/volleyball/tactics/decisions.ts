@@ -8,7 +8,7 @@ import {valueOfRate} from '../stats/rate';
 import {ROTATIONS} from '../zones';
 import {MIN_CLEAR_RALLIES} from './confidence';
 import {PHASE_RATES, PHASES, type Phase} from './counts';
-import {fewestRallies} from './findings';
+import {contrastsIn, fewestRallies} from './findings';
 import {setChances, type RallyChances, type SetChances} from './forecast';
 
 /** Each rotation's rate is mixed with this many rallies at the team's rate. */
@@ -59,6 +59,8 @@ export interface StartOutlook {
   /** Who should serve first if we win the toss. Null if it hardly matters. */
   toss: Side | null;
   isThin: boolean;
+  /** A start is recommended though no rotation differs clearly from the others. */
+  mayBeLuck: boolean;
 }
 
 /** Chooses among the `allowed` groups only. Null while there is too little to go on. */
@@ -81,12 +83,16 @@ export function startOutlook(
 
   const choices = {us: choose(chances.us), them: choose(chances.them)};
   const gap = choices.us.bestChance - choices.them.bestChance;
+  const contrasts = PHASES.flatMap(phase => contrastsIn(totals, phase));
   const better = gap > 0 ? 'us' : 'them';
   return {
     chances,
     choices,
     toss: Math.abs(gap) >= MIN_WORTHWHILE_GAP ? better : null,
     isThin: isThin(totals),
+    mayBeLuck:
+      (choices.us.matters || choices.them.matters) &&
+      !contrasts.some(({isClear}) => isClear),
   };
 }
 

@@ -123,6 +123,12 @@ describe('decisions', () => {
     expect(gains[0].gain).toBeCloseTo(meanChance(0.6) - meanChance(0.4), 9);
   });
 
+  test('a best start that rests on no clear gap is called a guess', () => {
+    const uneven = totalsWithSideOuts([68, 68, 68, 54, 54, 54]);
+    expect(startOutlook(uneven, 25).mayBeLuck).toBe(true);
+    expect(startOutlook(oneWeak, 25).mayBeLuck).toBe(false);
+  });
+
   test('a few rallies a rotation are called thin', () => {
     expect(startOutlook(totalsWithSideOuts(six(6), 10), 25).isThin).toBe(true);
   });
