@@ -144,4 +144,6 @@ test('the list explains its limit and a lost player, and renames, duplicates and
   await coach.tap(/^12 Noor/, 'Active', 'Save', 'Lineups');
   await expect(coach.control(/^Cup( 2)?, 5-1/)).toHaveCount(2);
   await expect(coach.control(/^Spare/)).toHaveCount(8);
+  await coach.tap(/^Cup, /, 'Record');
+  await screen.expectText('1 match · 50 rallies');
 });

@@ -43,8 +43,8 @@ export const useStyles = makeStyles(({colors, radius, isTablet}) => {
     },
     zone: {
       position: 'absolute',
-      top: -badge / 2,
-      left: -badge / 2,
+      top: -2,
+      left: -0.65 * badge,
       width: badge,
       height: badge,
       alignItems: 'center',

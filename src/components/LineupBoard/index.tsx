@@ -25,9 +25,13 @@ export type {LineupEditProps};
 /** The court and the bench. Players move by a drag, or by two taps. */
 export function LineupBoard(props: LineupEditProps): ReactNode {
   const {lineup, roster, onChange} = props;
-  const [width, setWidth] = useState(0);
+  const theme = useTheme();
+  // On an upright phone the width is known before layout, which saves a second render.
+  const [width, setWidth] = useState(
+    theme.widthClass === 'compact' ? theme.width - 2 * theme.space.md : 0,
+  );
   const bench = reserves(lineup, roster);
-  const board = boardGeometry(useTheme(), width, bench.length);
+  const board = boardGeometry(theme, width, bench.length);
   const edits = useBoardEdits(props);
   const slots = [...lineup.zones, ...bench.map(({id}) => id)];
   const drag = useTileDrag(board, slots, edits.move);
