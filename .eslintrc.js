@@ -71,6 +71,19 @@ module.exports = {
         ],
       },
     },
+    {
+      files: ['src/**'],
+      // Papaparse's types bring Node's along, so the compiler accepts these.
+      rules: {
+        'no-restricted-globals': [
+          'error',
+          'Buffer',
+          'process',
+          'crypto',
+          'structuredClone',
+        ],
+      },
+    },
     forbidImports(['src/**'], [outsideSource, nativeServices]),
     forbidImports(
       ['src/{components,data,features,i18n,services,theme}/**'],

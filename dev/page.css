@@ -40,3 +40,9 @@ body,
   padding: 24px;
   text-align: center;
 }
+
+/* As on a phone, a covered screen keeps its size, so its list stays short and in place. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
+}

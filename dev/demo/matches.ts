@@ -9,7 +9,8 @@ import {
   type MatchHeader,
   type MatchRecord,
 } from 'volleyball/match/record';
-import {advance, currentSet, replayEvents} from 'volleyball/match/replay';
+import {advance} from 'volleyball/match/advance';
+import {currentSet, replayEvents} from 'volleyball/match/replay';
 import type {MatchSet, ReplayedMatch} from 'volleyball/match/replayed';
 import {nextSetStart} from 'volleyball/match/setStart';
 import {winnerByTag} from 'volleyball/match/tags';

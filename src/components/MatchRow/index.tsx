@@ -7,6 +7,7 @@ import {t} from 'i18n';
 import {formatDay} from 'i18n/days';
 import {dotted, formatScore} from 'i18n/figures';
 import {makeStyles} from 'theme';
+import {resultOf} from 'volleyball/history';
 import type {MatchSummary} from 'volleyball/match/summary';
 import type {Side} from 'volleyball/scoring';
 
@@ -35,9 +36,9 @@ interface MatchRowProps extends Omit<ListRowProps, 'title'> {
 
 export function MatchRow({summary, ...props}: MatchRowProps): ReactNode {
   const styles = useStyles();
-  const {opponent, teamName, date, state, winner} = summary;
-  const isLive = state === 'live';
-  const result = winner ?? (isLive ? 'live' : 'abandoned');
+  const {opponent, teamName, date} = summary;
+  const result = resultOf(summary);
+  const isLive = result === 'live';
   const resultText = t(`common.result.${result}`);
   const badge = isLive ? resultText : setsScore(summary);
   const detail = dotted(!isLive && resultText, formatDay(date), teamName);

@@ -23,14 +23,15 @@ export function writeBackup(
 ): AppThunk<Promise<WrittenBackup>> {
   return async (dispatch, getState) => {
     const {club, matches} = getState();
+    const summaries = matches.pages.flat();
     const leftOut: MatchSummary[] = [];
     const file = await writeJsonFile(files, {
       format: BACKUP_FORMAT,
       head: {club: omit(club, 'purchases')},
       listName: 'matches',
       writeList: add =>
-        inBatches(matches.summaries.length, onProgress, async (start, end) => {
-          const batch = matches.summaries.slice(start, end);
+        inBatches(summaries.length, onProgress, async (start, end) => {
+          const batch = summaries.slice(start, end);
           const records = await Promise.all(
             batch.map(({id}) => dispatch(readMatch(id))),
           );

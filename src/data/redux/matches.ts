@@ -1,6 +1,7 @@
 import {createSlice, original, type PayloadAction} from '@reduxjs/toolkit';
 import isEqual from 'lodash/isEqual';
 
+import {isListed, withoutSummary, withSummary} from 'data/storage/pages';
 import type {SavedState} from 'data/storage/RowStorage';
 import type {MatchRecord} from 'volleyball/match/record';
 import {replay} from 'volleyball/match/replay';
@@ -13,7 +14,7 @@ import {upserted} from './upsert';
 
 type Matches = SavedState['matches'];
 
-const initialState: Matches = {summaries: [], records: []};
+const initialState: Matches = {pages: [], records: []};
 
 /** Reading through an Immer draft would put a proxy round every event. */
 function plain(draft: Matches): Matches {
@@ -25,28 +26,30 @@ export const matchesSlice = createSlice({
   initialState,
   reducers: {
     matchSaved(draft, {payload: record}: PayloadAction<MatchRecord>) {
-      const {summaries, records} = plain(draft);
+      const {pages, records} = plain(draft);
       const before = records.find(({id}) => id === record.id);
       const summary = summaryOf(record);
       return {
         records: upserted(records, record),
-        summaries:
+        pages:
           before && isEqual(summaryOf(before), summary)
-            ? summaries
-            : upserted(summaries, summary),
+            ? pages
+            : withSummary(pages, summary),
       };
     },
     matchDeleted(draft, {payload: matchId}: PayloadAction<string>) {
-      const {summaries, records} = plain(draft);
+      const {pages, records} = plain(draft);
       return {
-        summaries: summaries.filter(({id}) => id !== matchId),
+        pages: withoutSummary(pages, matchId),
         records: records.filter(({id}) => id !== matchId),
       };
     },
     matchLoaded(draft, {payload: record}: PayloadAction<MatchRecord>) {
-      const {summaries, records} = plain(draft);
-      const isThisMatch = ({id}: {id: string}): boolean => id === record.id;
-      if (summaries.some(isThisMatch) && !records.some(isThisMatch)) {
+      const {pages, records} = plain(draft);
+      if (
+        isListed(pages, record.id) &&
+        records.every(({id}) => id !== record.id)
+      ) {
         draft.records = [...records, record];
       }
     },

@@ -55,9 +55,9 @@ export const selectLineups = createSelector(
 
 /** Every match, newest first. */
 export const selectSummaries = createSelector(
-  [(state: RootState) => state.matches.summaries],
-  (summaries): MatchSummary[] =>
-    orderBy(summaries, ['date', 'createdAt', 'id'], ['desc', 'desc', 'asc']),
+  [(state: RootState) => state.matches.pages],
+  (pages): MatchSummary[] =>
+    orderBy(pages.flat(), ['date', 'createdAt', 'id'], ['desc', 'desc', 'asc']),
 );
 
 /** The matches that count towards a team's totals, newest first. */

@@ -1,12 +1,12 @@
+import differenceBy from 'lodash/differenceBy';
 import noop from 'lodash/noop';
 
 import type {Club} from 'data/schemas/club';
 import type {Database} from 'services/types';
 import type {MatchRecord} from 'volleyball/match/record';
-import type {MatchSummary} from 'volleyball/match/summary';
 
 import {loadMatch, type Stored} from './load';
-import {repaged} from './pages';
+import {isListed, type Pages} from './pages';
 import {
   removeOtherGenerations,
   replaceStored,
@@ -17,7 +17,7 @@ import {CLUB_KEY, encodeRow, INDEX_KEY, matchKey, pageKey} from './rows';
 export interface SavedState {
   club: Club;
   matches: {
-    summaries: MatchSummary[];
+    pages: Pages;
     /** The matches in memory: the live ones, and any that a screen has open. */
     records: MatchRecord[];
   };
@@ -31,7 +31,7 @@ export interface SaveListener {
 /** Keeps the database's rows equal to the store, one atomic write at a time. */
 export class RowStorage {
   private queue: Promise<unknown> = Promise.resolve();
-  private disk!: Omit<Stored, 'liveMatches'> & {summaries: MatchSummary[]};
+  private disk!: Omit<Stored, 'liveMatches'>;
   private wanted!: SavedState;
   /** Held here so that a match can leave the store before it has been written. */
   private readonly unsaved = new Map<string, MatchRecord>();
@@ -92,39 +92,27 @@ export class RowStorage {
   }
 
   private adopt({liveMatches: records, ...stored}: Stored): void {
-    const summaries = stored.pages.flat();
-    this.disk = {...stored, summaries};
-    this.wanted = {club: stored.club, matches: {summaries, records}};
+    this.disk = stored;
+    this.wanted = {club: stored.club, matches: {pages: stored.pages, records}};
     this.unsaved.clear();
     records.forEach(record => this.known.add(record));
-  }
-
-  private forgetDeleted(summaries: readonly MatchSummary[]): void {
-    for (const id of this.unsaved.keys()) {
-      if (!summaries.some(summary => summary.id === id)) {
-        this.unsaved.delete(id);
-      }
-    }
   }
 
   private async writeChanges(): Promise<void> {
     const {disk} = this;
     const {generation} = disk;
     const {club} = this.wanted;
-    const {summaries} = this.wanted.matches;
+    const {pages} = this.wanted.matches;
     const rows: Record<string, string> = {};
-    let {pages} = disk;
-    let deletedIds: string[] = [];
+    const deletedKeys: string[] = [];
 
-    if (summaries !== disk.summaries) {
-      this.forgetDeleted(summaries);
-      ({pages, deletedIds} = repaged(disk.pages, summaries));
-      pages.forEach((page, at) => {
-        if (page !== disk.pages[at]) {
-          rows[pageKey(generation, at)] = encodeRow(page);
-        }
-      });
-    }
+    pages.forEach((page, at) => {
+      if (page !== disk.pages[at]) {
+        rows[pageKey(generation, at)] = encodeRow(page);
+        const deleted = differenceBy(disk.pages[at], page, 'id');
+        deletedKeys.push(...deleted.map(({id}) => matchKey(generation, id)));
+      }
+    });
     if (disk.isBlank || pages.length !== disk.pages.length) {
       rows[INDEX_KEY] = encodeRow({generation, pages: pages.length});
     }
@@ -132,7 +120,7 @@ export class RowStorage {
       rows[CLUB_KEY] = encodeRow(club);
     }
     const records = [...this.unsaved.values()];
-    for (const record of records) {
+    for (const record of records.filter(({id}) => isListed(pages, id))) {
       rows[matchKey(generation, record.id)] = encodeRow(record);
     }
     if (Object.keys(rows).length === 0) {
@@ -140,16 +128,15 @@ export class RowStorage {
     }
 
     await this.database.setMany(rows);
-    this.disk = {isBlank: false, generation, club, pages, summaries};
+    this.disk = {isBlank: false, generation, club, pages};
     for (const record of records) {
       if (this.unsaved.get(record.id) === record) {
         this.unsaved.delete(record.id);
       }
     }
-    if (deletedIds.length > 0) {
+    if (deletedKeys.length > 0) {
       // The index no longer names these rows, so one left behind is never read.
-      const keys = deletedIds.map(id => matchKey(generation, id));
-      await this.database.removeMany(keys).catch(noop);
+      await this.database.removeMany(deletedKeys).catch(noop);
     }
   }
 }

@@ -1,33 +1,39 @@
+import findLastIndex from 'lodash/findLastIndex';
+
 import type {MatchSummary} from 'volleyball/match/summary';
 
 /** The index is paged, so that finishing a match costs the same however many there are. */
 export const PAGE_SIZE = 50;
 
-export type Pages = readonly (readonly MatchSummary[])[];
+/** A match stays on its page, and a page that is untouched keeps its identity. */
+export type Pages = MatchSummary[][];
 
-/** Lays the summaries over the stored pages. An untouched page keeps its identity. */
-export function repaged(
-  pages: Pages,
-  summaries: readonly MatchSummary[],
-): {pages: Pages; deletedIds: string[]} {
-  const unplaced = new Map(summaries.map(summary => [summary.id, summary]));
-  const deletedIds: string[] = [];
-  const next = pages.map(page => {
-    const kept = page.flatMap(({id}) => unplaced.get(id) ?? []);
-    for (const {id} of page) {
-      if (!unplaced.delete(id)) {
-        deletedIds.push(id);
-      }
-    }
-    return page.every((summary, at) => summary === kept[at]) ? page : kept;
-  });
-  for (const summary of unplaced.values()) {
-    const last = next.at(-1);
-    if (last && last.length < PAGE_SIZE) {
-      next[next.length - 1] = [...last, summary];
-    } else {
-      next.push([summary]);
-    }
+// From the end, where a match being recorded is.
+function pageOf(pages: Pages, matchId: string): number {
+  return findLastIndex(pages, page => page.some(({id}) => id === matchId));
+}
+
+export function isListed(pages: Pages, matchId: string): boolean {
+  return pageOf(pages, matchId) >= 0;
+}
+
+export function withSummary(pages: Pages, summary: MatchSummary): Pages {
+  const at = pageOf(pages, summary.id);
+  const last = pages.at(-1);
+  const next = pages.slice();
+  if (at >= 0) {
+    next[at] = pages[at].map(old => (old.id === summary.id ? summary : old));
+  } else if (last && last.length < PAGE_SIZE) {
+    next[pages.length - 1] = [...last, summary];
+  } else {
+    next.push([summary]);
   }
-  return {pages: next, deletedIds};
+  return next;
+}
+
+export function withoutSummary(pages: Pages, matchId: string): Pages {
+  const at = pageOf(pages, matchId);
+  return pages.map((page, index) =>
+    index === at ? page.filter(({id}) => id !== matchId) : page,
+  );
 }

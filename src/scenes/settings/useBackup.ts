@@ -4,6 +4,7 @@ import {useState} from 'react';
 import {restoreBackup} from 'data/backup/restore';
 import {writeBackup, type WrittenBackup} from 'data/backup/writeBackup';
 import {useAppDispatch, useAppSelector} from 'data/hooks/redux';
+import {selectSummaries} from 'data/redux/selectors';
 import {useImport, type Import} from 'features/backup/useImport';
 import {useTransfer, type Transfer} from 'features/backup/useTransfer';
 import {t} from 'i18n';
@@ -28,7 +29,7 @@ export function useBackup(): BackupActions {
   const {files} = useServices();
   const dispatch = useAppDispatch();
   const club = useAppSelector(state => state.club);
-  const matches = useAppSelector(state => state.matches.summaries);
+  const matches = useAppSelector(selectSummaries);
   const [held, setHeld] = useState<WrittenBackup | null>(null);
   const transfer = useTransfer();
   const importing = useImport(transfer, {club, matches}, (backup, onProgress) =>

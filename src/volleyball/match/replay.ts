@@ -1,132 +1,11 @@
-import {leadSetterZone} from '../lineup/plan';
-import {setsToWin, targetOfSet, winnerOfSet} from '../scoring';
 import {rosterOf} from '../team';
-import {
-  courtAfterRally,
-  courtAfterSubstitution,
-  courtAtStart,
-  courtInRotation,
-  courtWithLiberoPartner,
-  courtWithLiberoPlan,
-} from './court';
-import {eventProblem} from './problems';
-import {nextRally} from './rally';
-import type {MatchEvent, MatchRecord, SetStartEvent} from './record';
-import type {MatchSet, Rally, ReplayedMatch} from './replayed';
+import {advance} from './advance';
+import type {MatchEvent, MatchRecord} from './record';
+import type {MatchSet, ReplayedMatch} from './replayed';
 
 /** The set in play, or the last one played. */
 export function currentSet(match: ReplayedMatch): MatchSet {
   return match.sets[match.sets.length - 1];
-}
-
-function startSet(
-  {sets, roster}: ReplayedMatch,
-  record: MatchRecord,
-  {plan, lineup, firstServe}: SetStartEvent,
-  eventIndex: number,
-): void {
-  const number = sets.length + 1;
-  sets.push({
-    id: `${record.id}.${number}`,
-    matchId: record.id,
-    number,
-    eventIndex,
-    target: targetOfSet(record.bestOf, number),
-    scoreUs: 0,
-    scoreThem: 0,
-    startZones: plan.zones,
-    startServe: firstServe,
-    startSetterZone: leadSetterZone(plan, roster),
-    lineup,
-    plan,
-    state: 'live',
-    winner: null,
-    rallies: [],
-    substitutions: [],
-    timeouts: [],
-    court: courtAtStart(plan, firstServe, roster),
-  });
-}
-
-function scoreRally(
-  match: ReplayedMatch,
-  record: MatchRecord,
-  rally: Rally,
-): void {
-  const set = currentSet(match);
-  set.rallies.push(rally);
-  match.rallies.push(rally);
-  set.scoreUs = rally.scoreUs;
-  set.scoreThem = rally.scoreThem;
-  set.court = courtAfterRally(set.court, rally.winner, match.roster);
-  set.winner = winnerOfSet(set.scoreUs, set.scoreThem, set.target);
-  if (!set.winner) {
-    return;
-  }
-  set.state = 'finished';
-  match.setsWon[set.winner] += 1;
-  if (match.setsWon[set.winner] === setsToWin(record.bestOf)) {
-    match.winner = set.winner;
-    match.state = 'finished';
-  }
-}
-
-/** One step of a replay. It changes `match`, so never hand it a result of `replay`. */
-export function advance(
-  match: ReplayedMatch,
-  record: MatchRecord,
-  event: MatchEvent,
-  eventIndex: number,
-): void {
-  const reason = eventProblem(match, event);
-  if (reason) {
-    match.problems.push({eventIndex, reason});
-    return;
-  }
-  const {roster} = match;
-  const set = currentSet(match);
-  switch (event.type) {
-    case 'setStart':
-      startSet(match, record, event, eventIndex);
-      break;
-    case 'rally':
-      scoreRally(match, record, nextRally(set, event, eventIndex, roster));
-      break;
-    case 'substitution':
-      set.substitutions.push({
-        id: `${set.id}.s${set.substitutions.length + 1}`,
-        setId: set.id,
-        eventIndex,
-        afterRallySeq: set.rallies.length,
-        outId: event.outId,
-        inId: event.inId,
-        zone: set.court.zones.indexOf(event.outId) + 1,
-      });
-      set.court = courtAfterSubstitution(set.court, event, roster);
-      break;
-    case 'liberoChange':
-      set.court = courtWithLiberoPlan(set.court, event.plan, roster);
-      break;
-    case 'liberoPartner':
-      set.court = courtWithLiberoPartner(set.court, event, roster);
-      break;
-    case 'timeout':
-      set.timeouts.push({
-        eventIndex,
-        afterRallySeq: set.rallies.length,
-        side: event.side,
-        note: event.note,
-      });
-      break;
-    case 'correction':
-      set.court = courtInRotation(
-        set.court,
-        event.rotation,
-        event.serving,
-        roster,
-      );
-      break;
-  }
 }
 
 export function replayEvents(
@@ -146,14 +25,63 @@ export function replayEvents(
   return match;
 }
 
-const replays = new WeakMap<MatchRecord, ReplayedMatch>();
+/** A copy that can be advanced while the original stays as it is. */
+function branchOf(match: ReplayedMatch): ReplayedMatch {
+  const set = currentSet(match);
+  const sets = match.sets.slice(0, -1).concat({
+    ...set,
+    rallies: set.rallies.slice(),
+    substitutions: set.substitutions.slice(),
+    timeouts: set.timeouts.slice(),
+  });
+  return {
+    ...match,
+    sets,
+    setsWon: {...match.setsWon},
+    rallies: match.rallies.slice(),
+    problems: match.problems.slice(),
+  };
+}
 
-/** Records never change in place, so each one is replayed once. */
+function continues(record: MatchRecord, earlier: MatchRecord): boolean {
+  return (
+    record.id === earlier.id &&
+    record.rosterSnapshot === earlier.rosterSnapshot &&
+    record.bestOf === earlier.bestOf &&
+    record.abandoned === earlier.abandoned &&
+    earlier.events.every((event, index) => event === record.events[index])
+  );
+}
+
+const replays = new WeakMap<MatchRecord, ReplayedMatch>();
+let latest: {record: MatchRecord; match: ReplayedMatch} | undefined;
+
+function replayFromLatest(record: MatchRecord): ReplayedMatch {
+  const {events} = record;
+  if (!latest?.match.sets.length || !continues(record, latest.record)) {
+    return replayEvents(record, events);
+  }
+  const match = branchOf(latest.match);
+  for (
+    let index = latest.record.events.length;
+    index < events.length;
+    index++
+  ) {
+    advance(match, record, events[index], index);
+  }
+  return match;
+}
+
+/**
+ * Records never change in place, so each is replayed once. During play each
+ * continues the one before, and only its new events are played.
+ */
 export function replay(record: MatchRecord): ReplayedMatch {
   let match = replays.get(record);
   if (!match) {
-    match = replayEvents(record, record.events);
+    match = replayFromLatest(record);
     replays.set(record, match);
+    latest = {record, match};
   }
   return match;
 }

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import {previewEdit, type Edit} from 'volleyball/match/edits';
 import {awardPoint, isInPlay} from 'volleyball/match/recording';
-import {replay} from 'volleyball/match/replay';
+import {replay, replayEvents} from 'volleyball/match/replay';
 import {recordProblem} from 'volleyball/match/soundness';
 import {redo, undo} from 'volleyball/match/undo';
 import {isLibero} from 'volleyball/team';
@@ -14,6 +14,7 @@ test('undo reverses any rally, and redo reverses the undo', () => {
     fc.property(anyMatch.filter(isInPlay), anySide, (record, winner) => {
       const scored = awardPoint(record, winner);
       expect(scored.events).toHaveLength(record.events.length + 1);
+      expect(replay(scored)).toEqual(replayEvents(scored, scored.events));
       expect(replay(undo(scored)).sets).toEqual(replay(record).sets);
       expect(redo(undo(scored))).toEqual(scored);
     }),

@@ -63,7 +63,7 @@ test('a read that takes a minute is waited for', async () => {
   const opening = launch(database);
   await jest.advanceTimersByTimeAsync(600_000);
   jest.useRealTimers();
-  expect((await opening).getState().matches.summaries).toHaveLength(3);
+  expect((await opening).getState().matches.pages.flat()).toHaveLength(3);
   expect(database.writes).toEqual([]);
 });
 

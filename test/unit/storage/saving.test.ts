@@ -65,7 +65,9 @@ test('a kill at every write of a match loses no saved rally', async () => {
     const restarted = await launch(copy);
     const [record] = (await everythingIn(restarted)).matches;
     expect(record.events).toEqual(events.slice(0, index + 1));
-    expect(restarted.getState().matches.summaries).toEqual([summaryOf(record)]);
+    expect(restarted.getState().matches.pages.flat()).toEqual([
+      summaryOf(record),
+    ]);
   }
 });
 

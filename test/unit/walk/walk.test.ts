@@ -1,6 +1,6 @@
 import sortBy from 'lodash/sortBy';
 
-import {replaceAllData} from 'data/redux/dataReplaced';
+import {restoreBackup} from 'data/backup/restore';
 import {selectSaveHasFailed} from 'data/redux/selectors';
 import {replay} from 'volleyball/match/replay';
 import {summaryOf} from 'volleyball/match/summary';
@@ -56,7 +56,7 @@ async function expectAgreement({store, model: {matches, ...club}}: Walk) {
       })),
     ),
   );
-  expect(byId(store.getState().matches.summaries)).toEqual(
+  expect(byId(store.getState().matches.pages.flat())).toEqual(
     byId(stored.matches.map(summaryOf)),
   );
 }
@@ -88,7 +88,7 @@ test(
 
     async function restoreOwnData() {
       const restoring = walk.store.dispatch(
-        replaceAllData(await everythingIn(walk.store)),
+        restoreBackup(await everythingIn(walk.store), () => {}),
       );
       await restoring.catch(error => expect(error.message).toBe('disk full'));
     }
