@@ -1,5 +1,3 @@
-import truncate from 'lodash/truncate';
-
 import {emptyZones} from 'volleyball/lineup/edits';
 import {
   leadSetterZone,
@@ -20,20 +18,7 @@ import {ZONES} from 'volleyball/zones';
 
 import {dotted} from './figures';
 import {t} from './index';
-import {playerLabel} from './players';
-
-export function labelIn(roster: Roster, id: PlayerId): string {
-  return playerLabel(playerIn(roster, id));
-}
-
-/** Short enough for two chips side by side on a small phone, and cut after a word if it can be. */
-export function shortLabelIn(roster: Roster, id: PlayerId): string {
-  return truncate(labelIn(roster, id), {
-    length: 12,
-    omission: '…',
-    separator: /(?<=\S{3}) /,
-  });
-}
+import {shortLabelIn} from './players';
 
 /** "2, 3 and 5". */
 export function listed(items: readonly (string | number)[]): string {

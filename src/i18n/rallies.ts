@@ -5,12 +5,12 @@ import {playerIn, type PlayerId, type Roster} from 'volleyball/team';
 
 import {dotted, formatScore} from './figures';
 import {t} from './index';
-import {playerLabel} from './players';
+import {briefLabelIn} from './players';
 
 /** "9 Kim kill". */
 export function tagInWords({play, by}: Tag, roster: Roster): string {
   const words = t(`log.play.${play}`);
-  return by === null ? words : `${playerLabel(playerIn(roster, by))} ${words}`;
+  return by === null ? words : `${briefLabelIn(roster, by)} ${words}`;
 }
 
 /** "9 kill". */
@@ -34,7 +34,7 @@ export function rallyInWords(rally: Rally, roster: Roster): string {
 }
 
 export function eventInWords(event: MatchEvent, roster: Roster): string {
-  const named = (id: PlayerId): string => playerLabel(playerIn(roster, id));
+  const named = (id: PlayerId): string => briefLabelIn(roster, id);
   switch (event.type) {
     case 'setStart':
       return t('log.entry.setStart');

@@ -1,5 +1,8 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
+import type {LineupPlan} from 'volleyball/lineup/plan';
+import type {Side} from 'volleyball/scoring';
+
 import type {RotationParams} from './rotation/params';
 
 export type Routes = {
@@ -12,7 +15,7 @@ export type Routes = {
   Lineups: {teamId: string};
   MatchSetup: {teamId?: string};
   /** Chooses the next set's lineup and serve, starts it, and goes back. */
-  NextSet: {matchId: string};
+  NextSet: {matchId: string; plan: LineupPlan; firstServe: Side | undefined};
   Live: {matchId: string};
   /** `rallySeq` opens that rally of the set. */
   RallyLog: {matchId: string; setNumber?: number; rallySeq?: number};

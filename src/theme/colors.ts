@@ -26,6 +26,7 @@ export const colors = {
   good: '#4FD6A0',
   untagged: '#62656E',
   courtLine: '#77839A',
+  pressed: 'rgba(163, 167, 179, 0.4)',
   scrim: '#000000',
   clear: 'transparent',
 } as const;

@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 
 import {Notice} from 'components/Notice';
 import {t} from 'i18n';
-import {labelIn} from 'i18n/lineups';
+import {labelIn} from 'i18n/players';
 
 import type {MarkerProps} from './Marker';
 

@@ -6,7 +6,7 @@ import {Row} from 'components/Layout';
 import {Notice} from 'components/Notice';
 import {FIXED_BOX_TEXT_SCALE, Text} from 'components/Text';
 import {t} from 'i18n';
-import {shortLabelIn} from 'i18n/lineups';
+import {shortLabelIn} from 'i18n/players';
 import type {Roster} from 'volleyball/team';
 
 import {BENCH} from './geometry';

@@ -7,7 +7,7 @@ import {Panel} from 'components/Panel';
 import {playerOptions} from 'components/PlayerChoices';
 import {Text} from 'components/Text';
 import {t} from 'i18n';
-import {labelIn} from 'i18n/lineups';
+import {labelIn} from 'i18n/players';
 import {
   reserves,
   unpairedLibero,

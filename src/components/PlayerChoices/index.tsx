@@ -5,8 +5,7 @@ import type {Option} from 'components/Choice';
 import {Labelled} from 'components/Labelled';
 import {Row} from 'components/Layout';
 import {PositionBadge} from 'components/PositionBadge';
-import {shortLabelIn} from 'i18n/lineups';
-import {playerLabel} from 'i18n/players';
+import {playerLabel, shortLabelIn} from 'i18n/players';
 import {playerIn, type PlayerId, type Roster} from 'volleyball/team';
 
 /** Players as chips, in shirt order. `nameOf` tells a screen reader what choosing one means. */

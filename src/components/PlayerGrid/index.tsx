@@ -33,7 +33,7 @@ function PickableTile({
   return (
     <Touchable
       aria-label={zone ? zoneLabel(zone, player) : playerLabel(player)}
-      accessibilityState={{selected}}
+      selected={selected}
       style={zone ? styles.inZone : styles.loose}
       onPress={() => onPick(playerId)}>
       <PlayerTile

@@ -37,7 +37,14 @@ export const PlayerTile = memo(function Tile({
       <Text {...fitted} style={[styles.corner, styles.zone, ink]}>
         {zone}
       </Text>
-      <Text {...fitted} style={[styles.corner, styles.letters, ink]}>
+      <Text
+        {...fitted}
+        style={[
+          styles.corner,
+          styles.letters,
+          size === 'small' && styles.smallLetters,
+          ink,
+        ]}>
         {t(`common.positionLetters.${player.position}`)}
       </Text>
       <Text

@@ -29,6 +29,7 @@ export const useStyles = makeStyles(({colors, radius, space, textSize}) => ({
   },
   zone: {left: space.sm},
   letters: {right: space.sm},
+  smallLetters: {right: 5, fontSize: 9},
   number: {fontFamily: fonts.black},
   small: {fontSize: 22, lineHeight: 26},
   medium: {fontSize: 30, lineHeight: 34},

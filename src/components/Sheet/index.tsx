@@ -5,6 +5,7 @@ import ActionSheet, {type ActionSheetRef} from 'react-native-actions-sheet';
 import {IconButton} from 'components/Button';
 import {Text} from 'components/Text';
 import {t} from 'i18n';
+import {useTheme} from 'theme';
 import {colors} from 'theme/colors';
 
 import {useStyles} from './styles';
@@ -31,13 +32,15 @@ export function Sheet({
   children,
 }: SheetProps): ReactNode {
   const styles = useStyles();
+  // The library leaves a sheet where it was when the device turns, so it opens anew.
+  const {width} = useTheme();
   const sheet = useRef<ActionSheetRef>(null);
 
   useEffect(() => {
     // iOS presents one modal at a time, so let a sheet that has just closed go first.
     const frame = requestAnimationFrame(() => sheet.current?.show());
     return () => cancelAnimationFrame(frame);
-  }, []);
+  }, [width]);
 
   return (
     <>
@@ -49,6 +52,7 @@ export function Sheet({
         />
       )}
       <ActionSheet
+        key={width}
         ref={sheet}
         containerStyle={styles.sheet}
         overlayColor={colors.scrim}

@@ -5,7 +5,7 @@ import {Notice} from 'components/Notice';
 import {PlayerCourt, PlayerGrid} from 'components/PlayerGrid';
 import {Text} from 'components/Text';
 import {t} from 'i18n';
-import {playerLabel} from 'i18n/players';
+import {labelIn} from 'i18n/players';
 import type {CourtState} from 'volleyball/match/court';
 import type {SubstitutionEvent} from 'volleyball/match/record';
 import {
@@ -13,7 +13,7 @@ import {
   substitutionProblem,
   type PlayerChange,
 } from 'volleyball/match/substitutions';
-import {playerIn, type PlayerId, type Roster} from 'volleyball/team';
+import type {PlayerId, Roster} from 'volleyball/team';
 
 interface SubstitutionPickerProps {
   court: CourtState;
@@ -53,7 +53,7 @@ export function SubstitutionPicker({
       {missedId !== undefined && (
         <Notice
           message={t('live.substitution.missed', {
-            player: playerLabel(playerIn(roster, missedId)),
+            player: labelIn(roster, missedId),
           })}
         />
       )}

@@ -7,30 +7,42 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import {t} from 'i18n';
 import {MIN_TOUCH} from 'theme/tokens';
 
-const styles = StyleSheet.create({
+export const touchStyles = StyleSheet.create({
   target: {minHeight: MIN_TOUCH, minWidth: MIN_TOUCH},
   pressed: {opacity: 0.65},
   dimmed: {opacity: 0.35},
 });
 
+/** A button has no selected state, so a screen reader hears it as the hint. */
+export function hintFor(selected?: boolean, hint?: string): string | undefined {
+  return selected ? t('common.selected') : hint;
+}
+
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
+  selected?: boolean;
 }
 
 /** The base of every control: large enough for a thumb, and visibly pressed. */
-export function Touchable({style, ...props}: TouchableProps): ReactNode {
+export function Touchable({
+  style,
+  selected,
+  ...props
+}: TouchableProps): ReactNode {
   return (
     <Pressable
       role="button"
       style={({pressed}) => [
-        styles.target,
+        touchStyles.target,
         style,
-        pressed && styles.pressed,
-        props.disabled && styles.dimmed,
+        pressed && touchStyles.pressed,
+        props.disabled && touchStyles.dimmed,
       ]}
       {...props}
+      accessibilityHint={hintFor(selected, props.accessibilityHint)}
     />
   );
 }

@@ -7,6 +7,7 @@ export const common = {
   save: 'Save',
   delete: 'Delete',
   retry: 'Try again',
+  selected: 'Selected',
   loading: 'Loading',
   progress: '%{done} of %{total}',
   side: {us: 'Us', them: 'Them'},

@@ -132,6 +132,7 @@ export const live = {
     nextSet: 'Next set',
   },
   menu: {
+    title: 'This match',
     correct: 'Correct an earlier entry',
     report: 'Match report',
     abandon: 'Abandon match',

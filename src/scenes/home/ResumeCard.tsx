@@ -39,7 +39,9 @@ export function ResumeCard({summary}: {summary: MatchSummary}): ReactNode {
                 }),
             )}
           </Text>
-          <Text variant="heading">{t('common.versus', {team, opponent})}</Text>
+          <Text variant="heading" numberOfLines={3}>
+            {t('common.versus', {team, opponent})}
+          </Text>
         </Stack>
         {set && (
           <Text variant="display">

@@ -1,4 +1,4 @@
-import {memo, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -104,10 +104,10 @@ function Arrangement(): ReactNode {
 }
 
 /** Where each part sits. That depends on the window alone, so nothing moves during play. */
-export const Board = memo(function LiveBoard(): ReactNode {
+export function Board(): ReactNode {
   return (
     <Ground>
       <Arrangement />
     </Ground>
   );
-});
+}

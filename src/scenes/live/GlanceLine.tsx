@@ -14,7 +14,7 @@ import {setterZoneIn} from 'volleyball/match/rally';
 import {pointTotals} from 'volleyball/stats/pointTotals';
 import {playerIn} from 'volleyball/team';
 
-import {useLive, type Live} from './context';
+import {useLive, type Live} from './feed';
 import {useStyles} from './styles';
 
 const RUN_WORTH_SHOWING = 3;

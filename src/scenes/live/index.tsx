@@ -1,13 +1,16 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {memo, useCallback, type ReactNode} from 'react';
+import {Provider} from 'react-redux';
 
+import {Stack} from 'components/Layout';
 import {MatchGate} from 'components/MatchGate';
 import {t} from 'i18n';
 import type {SceneProps} from 'scenes/routes';
 import {useServices} from 'services';
 
 import {Board} from './Board';
-import {RecorderContext, WaitingContext} from './context';
+import {FeedContext} from './feed';
+import {RecorderContext} from './recorder';
 import {Sheets} from './sheets';
 import {useLiveRecording} from './useLiveRecording';
 
@@ -16,13 +19,16 @@ const Recording = memo(function LiveRecording({
 }: {
   matchId: string;
 }): ReactNode {
-  const {recorder, waiting, sheet, wantsSummary} = useLiveRecording(matchId);
+  const recorder = useLiveRecording(matchId);
   return (
     <RecorderContext value={recorder}>
-      <WaitingContext value={waiting}>
-        <Board />
-      </WaitingContext>
-      <Sheets sheet={sheet} wantsSummary={wantsSummary} />
+      <Provider context={FeedContext} store={recorder.feed.store}>
+        {/* However soon the next touch comes, it finds the controls up to date. */}
+        <Stack gap="none" fill onTouchStart={recorder.catchUp}>
+          <Board />
+          <Sheets />
+        </Stack>
+      </Provider>
     </RecorderContext>
   );
 });

@@ -1,88 +1,39 @@
-import {useMemo, useRef, useState} from 'react';
+import {useEffect, useMemo} from 'react';
 import {useStore} from 'react-redux';
 
-import {changeMatch} from 'data/redux/matches';
-import {selectRecord} from 'data/redux/selectors';
 import type {AppStore} from 'data/redux/store';
-import {afterQuickTap, type QuickTap} from 'volleyball/match/quickEntry';
-import type {MatchRecord} from 'volleyball/match/record';
-import {
-  addPendingTag,
-  awardPoint,
-  enter,
-  rivalEnding,
-} from 'volleyball/match/recording';
-import {winnerByTag, type Tag} from 'volleyball/match/tags';
-import type {Side} from 'volleyball/scoring';
 
-import type {OpenSheet, Recorder} from './context';
+import {createRecorder} from './createRecorder';
+import type {Recorder} from './recorder';
 
-interface LiveRecording {
-  recorder: Recorder;
-  waiting: QuickTap | null;
-  sheet: OpenSheet | null;
-  wantsSummary: boolean;
-}
+/** Lets the frame with the new score go out before the next work begins. */
+const AFTER_FRAME_MS = 4;
 
-export function useLiveRecording(matchId: string): LiveRecording {
+export function useLiveRecording(matchId: string): Recorder {
   const store = useStore() as AppStore;
-  const [waiting, setWaiting] = useState<QuickTap | null>(null);
-  const [sheet, setSheet] = useState<OpenSheet | null>(null);
-  const [wantsSummary, setWantsSummary] = useState(true);
-  // Taps read this and the store, never rendered state, so none can outrun a render.
-  const latestWaiting = useRef(waiting);
+  const recorder = useMemo(
+    () => createRecorder(store, matchId),
+    [matchId, store],
+  );
 
-  const recorder = useMemo((): Recorder => {
-    const current = (): MatchRecord =>
-      selectRecord(store.getState(), matchId) as MatchRecord;
-
-    function wait(tap: QuickTap | null): void {
-      latestWaiting.current = tap;
-      setWaiting(tap);
+  useEffect(() => {
+    let frame = 0;
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    function cancel(): void {
+      cancelAnimationFrame(frame);
+      clearTimeout(timer);
     }
-
-    function change(step: (record: MatchRecord) => MatchRecord): void {
-      store.dispatch(changeMatch(matchId, step));
-      wait(null);
-      setSheet(null);
-      setWantsSummary(true);
-    }
-
-    function endRally(winner: Side, tag?: Tag): void {
-      const tagged = rivalEnding(current(), winner, tag);
-      if (tagged) {
-        setSheet({name: 'conflict', tagged, winner, tag});
-      } else {
-        change(record => awardPoint(record, winner, tag));
-      }
-    }
-
-    return {
-      matchId,
-      tap(tap) {
-        const {tag, waiting: next} = afterQuickTap(
-          current(),
-          latestWaiting.current,
-          tap,
-        );
-        const winner = tag && winnerByTag(tag);
-        wait(next);
-        if (winner) {
-          endRally(winner, tag);
-        } else if (tag) {
-          change(record => addPendingTag(record, tag));
-        }
-      },
-      point: winner => endRally(winner),
-      change,
-      enter: event => change(record => enter(record, event)),
-      openTagSheet: () =>
-        setSheet({name: 'tag', playerId: latestWaiting.current?.playerId}),
-      open: setSheet,
-      close: () => setSheet(null),
-      showSummary: setWantsSummary,
+    const unsubscribe = store.subscribe(() => {
+      cancel();
+      frame = requestAnimationFrame(() => {
+        timer = setTimeout(recorder.catchUp, AFTER_FRAME_MS);
+      });
+    });
+    return () => {
+      unsubscribe();
+      cancel();
     };
-  }, [matchId, store]);
+  }, [recorder, store]);
 
-  return {recorder, waiting, sheet, wantsSummary};
+  return recorder;
 }

@@ -18,13 +18,12 @@ import {targetOfSet} from 'volleyball/scoring';
 
 import {useNextSet} from './useNextSet';
 
-interface NextSetFormProps {
+interface NextSetFormProps extends SceneProps<'NextSet'> {
   record: MatchRecord;
-  navigation: SceneProps<'NextSet'>['navigation'];
 }
 
-function NextSetForm({record, navigation}: NextSetFormProps): ReactNode {
-  const next = useNextSet(record, navigation);
+function NextSetForm({record, ...scene}: NextSetFormProps): ReactNode {
+  const next = useNextSet(record, scene);
   const {number, draft, refusal} = next;
   const target = targetOfSet(record.bestOf, number);
 
@@ -99,7 +98,9 @@ export function NextSetScene({
 }: SceneProps<'NextSet'>): ReactNode {
   return (
     <MatchGate matchId={route.params.matchId} title={t('setup.nextSet.title')}>
-      {record => <NextSetForm record={record} navigation={navigation} />}
+      {record => (
+        <NextSetForm record={record} navigation={navigation} route={route} />
+      )}
     </MatchGate>
   );
 }

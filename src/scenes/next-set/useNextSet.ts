@@ -11,7 +11,6 @@ import type {Lineup} from 'volleyball/lineup/plan';
 import type {MatchRecord} from 'volleyball/match/record';
 import {enter} from 'volleyball/match/recording';
 import {currentSet, replay} from 'volleyball/match/replay';
-import {nextSetStart} from 'volleyball/match/setStart';
 import {isDecidingSet, type Side} from 'volleyball/scoring';
 
 interface NextSet {
@@ -33,7 +32,7 @@ interface NextSet {
 
 export function useNextSet(
   record: MatchRecord,
-  navigation: SceneProps<'NextSet'>['navigation'],
+  {navigation, route: {params}}: SceneProps<'NextSet'>,
 ): NextSet {
   const dispatch = useAppDispatch();
   const match = replay(record);
@@ -41,17 +40,14 @@ export function useNextSet(
   const [lastSet] = useState(currentSet(match));
   const number = lastSet.number + 1;
   const isDeciding = isDecidingSet(record.bestOf, number);
-  const usual = nextSetStart(lastSet);
   const lineups = useAppSelector(state => state.club.lineups).filter(
     ({teamId}) => teamId === record.teamId,
   );
   const [lineupId, chooseLineup] = useState<string | null>(null);
-  const [firstServe, chooseServe] = useState(
-    isDeciding ? undefined : usual.firstServe,
-  );
+  const [firstServe, chooseServe] = useState(params.firstServe);
   const [wasTried, setWasTried] = useState(false);
   const saved = lineups.find(({id}) => id === lineupId);
-  const draft = useLineupDraft(saved ?? usual.plan, match.roster);
+  const draft = useLineupDraft(saved ?? params.plan, match.roster);
   const guard = useLeaveGuard(draft.isChanged || saved !== undefined);
   const {plan} = draft;
 
@@ -68,7 +64,7 @@ export function useNextSet(
     if (!plan || !firstServe || !navigation.isFocused()) {
       return;
     }
-    const lineup = saved ? {id: saved.id, name: saved.name} : usual.lineup;
+    const lineup = saved ? {id: saved.id, name: saved.name} : lastSet.lineup;
     dispatch(
       changeMatch(record.id, latest =>
         enter(latest, {type: 'setStart', firstServe, lineup, plan}),

@@ -3,12 +3,8 @@ import Svg, {G, Rect} from 'react-native-svg';
 
 import {t} from 'i18n';
 import {dotted} from 'i18n/figures';
-import {
-  labelIn,
-  liberoInWords,
-  changeInWords,
-  timingInWords,
-} from 'i18n/lineups';
+import {liberoInWords, changeInWords, timingInWords} from 'i18n/lineups';
+import {labelIn} from 'i18n/players';
 import {colors} from 'theme/colors';
 import type {LineupPlan} from 'volleyball/lineup/plan';
 import {sixRotations} from 'volleyball/lineup/rotations';

@@ -10,7 +10,7 @@ import {Panel} from 'components/Panel';
 import {PlayerChoices, playerOptions} from 'components/PlayerChoices';
 import {Text} from 'components/Text';
 import {t} from 'i18n';
-import {shortLabelIn} from 'i18n/lineups';
+import {shortLabelIn} from 'i18n/players';
 import {ROTATIONS} from 'volleyball/zones';
 
 import {FormationCourt} from './FormationCourt';

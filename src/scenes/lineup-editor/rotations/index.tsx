@@ -8,7 +8,7 @@ import {Text} from 'components/Text';
 import {useAppSelector} from 'data/hooks/redux';
 import {selectTeam} from 'data/redux/selectors';
 import {t} from 'i18n';
-import {labelIn} from 'i18n/lineups';
+import {labelIn} from 'i18n/players';
 import {useTheme} from 'theme';
 import {unpairedLibero} from 'volleyball/lineup/edits';
 import {overlapFaults} from 'volleyball/lineup/overlap';

@@ -1,9 +1,9 @@
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 
 import {FittedText} from 'components/Text';
-import {Touchable} from 'components/Touchable';
 import type {Side} from 'volleyball/scoring';
 
+import {Pad} from './Pad';
 import {useStyles} from './styles';
 
 interface KeyProps {
@@ -16,22 +16,17 @@ interface KeyProps {
   onPress(): void;
 }
 
-export function Key({
+// Apart from the key, so that dimming a key does not render its words again.
+const Legend = memo(function KeyLegend({
   label,
   note,
   side,
-  selected = false,
-  ...props
-}: KeyProps): ReactNode {
+  selected,
+}: Omit<KeyProps, 'disabled' | 'onPress'>): ReactNode {
   const styles = useStyles();
   const noteTone = side ? (`${side}Text` as const) : 'muted';
   return (
-    <Touchable
-      aria-label={label}
-      accessibilityHint={note}
-      accessibilityState={{selected}}
-      style={[styles.key, side && styles[side], selected && styles.selected]}
-      {...props}>
+    <>
       <FittedText
         variant="label"
         tone={selected ? 'ink' : 'text'}
@@ -45,6 +40,22 @@ export function Key({
           {note}
         </FittedText>
       )}
-    </Touchable>
+    </>
+  );
+});
+
+export function Key({disabled, onPress, ...legend}: KeyProps): ReactNode {
+  const styles = useStyles();
+  const {label, note, side, selected} = legend;
+  return (
+    <Pad
+      aria-label={label}
+      accessibilityHint={note}
+      selected={selected}
+      disabled={disabled}
+      style={[styles.key, side && styles[side], selected && styles.selected]}
+      onPress={onPress}>
+      <Legend {...legend} />
+    </Pad>
   );
 }

@@ -2,13 +2,14 @@ import type {ReactNode} from 'react';
 
 import {GradientFill} from 'components/GradientFill';
 import {FittedText} from 'components/Text';
-import {Touchable} from 'components/Touchable';
 import {t} from 'i18n';
 import {sideGradients} from 'theme/colors';
 import {isInPlay} from 'volleyball/match/recording';
 import type {Side} from 'volleyball/scoring';
 
-import {useLive, useRecorder} from '../context';
+import {useLive} from '../feed';
+import {useRecorder} from '../recorder';
+import {Pad} from './Pad';
 import {useStyles} from './styles';
 
 export function PointButton({side}: {side: Side}): ReactNode {
@@ -16,7 +17,7 @@ export function PointButton({side}: {side: Side}): ReactNode {
   const recorder = useRecorder();
   const disabled = useLive(({record}) => !isInPlay(record));
   return (
-    <Touchable
+    <Pad
       disabled={disabled}
       style={styles.point}
       onPress={() => recorder.point(side)}>
@@ -24,6 +25,6 @@ export function PointButton({side}: {side: Side}): ReactNode {
       <FittedText variant="title" style={styles.pointLabel}>
         {t(`live.point.${side}`)}
       </FittedText>
-    </Touchable>
+    </Pad>
   );
 }

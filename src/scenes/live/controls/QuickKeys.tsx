@@ -1,4 +1,4 @@
-import {memo, useContext, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
 import {t} from 'i18n';
@@ -8,7 +8,8 @@ import {isInPlay} from 'volleyball/match/recording';
 import {PLAY_MEANINGS} from 'volleyball/match/tags';
 import type {Side} from 'volleyball/scoring';
 
-import {useLive, useRecorder, WaitingContext} from '../context';
+import {useLive} from '../feed';
+import {useRecorder} from '../recorder';
 import {Key} from './Key';
 import {useStyles} from './styles';
 
@@ -19,18 +20,13 @@ const FIRST_TOUCH: Record<Side, KeyPlay[]> = {
   them: ['pass3', 'pass2', 'pass1', 'passError'],
 };
 
-interface PlayKeyProps {
-  play: KeyPlay;
-  selected: boolean;
-  disabled: boolean;
-}
-
-const PlayKey = memo(function KeyOfPlay({
-  play,
-  ...state
-}: PlayKeyProps): ReactNode {
+function QuickKey({play}: {play: KeyPlay}): ReactNode {
   const recorder = useRecorder();
   const side = PLAY_MEANINGS[play].winner;
+  const state = useLive(({record, waiting}) => ({
+    selected: waiting?.play === play,
+    disabled: !isPossible(record, play, waiting?.playerId),
+  }));
   return (
     <Key
       label={t(`live.key.${play}`)}
@@ -40,20 +36,6 @@ const PlayKey = memo(function KeyOfPlay({
       {...state}
     />
   );
-});
-
-function QuickKey({play}: {play: KeyPlay}): ReactNode {
-  const waiting = useContext(WaitingContext);
-  const disabled = useLive(
-    ({record}) => !isPossible(record, play, waiting?.playerId),
-  );
-  return (
-    <PlayKey
-      play={play}
-      selected={waiting?.play === play}
-      disabled={disabled}
-    />
-  );
 }
 
 function FirstTouchRow(): ReactNode {
@@ -61,8 +43,8 @@ function FirstTouchRow(): ReactNode {
   const serving = useLive(({set}) => set.court.serving);
   return (
     <View style={styles.row}>
-      {FIRST_TOUCH[serving].map(play => (
-        <QuickKey key={play} play={play} />
+      {FIRST_TOUCH[serving].map((play, place) => (
+        <QuickKey key={place} play={play} />
       ))}
     </View>
   );

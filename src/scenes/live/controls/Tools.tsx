@@ -5,7 +5,8 @@ import {t} from 'i18n';
 import {isInPlay} from 'volleyball/match/recording';
 import {undo} from 'volleyball/match/undo';
 
-import {useLive, useRecorder} from '../context';
+import {useLive} from '../feed';
+import {useRecorder} from '../recorder';
 import {Key} from './Key';
 import {useStyles} from './styles';
 

@@ -1,11 +1,12 @@
-import {useContext, type ReactNode} from 'react';
+import {type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 
-import {Touchable} from 'components/Touchable';
 import {isPossible} from 'volleyball/match/quickEntry';
 import type {PlayerId} from 'volleyball/team';
 
-import {useLive, useRecorder, WaitingContext} from '../context';
+import {Pad} from '../controls/Pad';
+import {useLive} from '../feed';
+import {useRecorder} from '../recorder';
 
 const styles = StyleSheet.create({key: {flex: 1}});
 
@@ -22,21 +23,20 @@ export function PlayerKey({
   children,
 }: PlayerKeyProps): ReactNode {
   const recorder = useRecorder();
-  const waiting = useContext(WaitingContext);
-  const selected = waiting?.playerId === playerId;
-  const isRuledOut = useLive(
-    ({record}) =>
+  const {selected, isRuledOut} = useLive(({record, waiting}) => ({
+    selected: waiting?.playerId === playerId,
+    isRuledOut:
       waiting?.play !== undefined &&
       !isPossible(record, waiting.play, playerId),
-  );
+  }));
   return (
-    <Touchable
+    <Pad
       aria-label={label}
-      accessibilityState={{selected}}
+      selected={selected}
       disabled={isRuledOut}
       style={styles.key}
       onPress={() => recorder.tap({playerId})}>
       {children(selected)}
-    </Touchable>
+    </Pad>
   );
 }

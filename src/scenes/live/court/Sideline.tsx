@@ -10,7 +10,8 @@ import {playerLabel} from 'i18n/players';
 import {sidelinePlayers} from 'volleyball/match/libero';
 import {playerIn, type RosterPlayer} from 'volleyball/team';
 
-import {useLive, useRecorder} from '../context';
+import {useLive} from '../feed';
+import {useRecorder} from '../recorder';
 import {PlayerKey} from './PlayerKey';
 import {useStyles} from './styles';
 

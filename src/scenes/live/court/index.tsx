@@ -9,7 +9,7 @@ import {t} from 'i18n';
 import {zoneLabel} from 'i18n/players';
 import {playerIn} from 'volleyball/team';
 
-import {useLive} from '../context';
+import {useLive} from '../feed';
 import {Glide, useGlide} from './Glide';
 import {PlayerKey} from './PlayerKey';
 import {Sideline} from './Sideline';
@@ -47,7 +47,7 @@ const Zone = memo(function LiveZone({
           />
           {serves && (
             <View style={styles.ball}>
-              <Icon name="volleyball" size={18} tone="ink" />
+              <Icon name="volleyball" size={16} tone="ink" />
             </View>
           )}
         </Glide>

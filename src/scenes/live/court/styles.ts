@@ -12,10 +12,8 @@ export const useStyles = makeStyles(theme => {
     court: {flex: 1},
     ball: {
       position: 'absolute',
-      top: 0,
-      bottom: 0,
-      left: space.xs,
-      justifyContent: 'center',
+      top: space.xs,
+      left: space.lg + 2,
     },
     sideline: {
       alignSelf: 'flex-end',

@@ -10,7 +10,8 @@ import {formatScore} from 'i18n/figures';
 import {useTheme} from 'theme';
 import type {Side} from 'volleyball/scoring';
 
-import {useLive, useRecorder} from '../context';
+import {useLive} from '../feed';
+import {useRecorder} from '../recorder';
 import {Points, SideName, SideState} from './SideScore';
 import {useStyles} from './styles';
 

@@ -8,7 +8,8 @@ import {tagInWords} from 'i18n/rallies';
 import {awardPoint} from 'volleyball/match/recording';
 import {winnerByTag} from 'volleyball/match/tags';
 
-import {useLive, useRecorder, type OpenSheet} from '../context';
+import {useLive} from '../feed';
+import {useRecorder, type OpenSheet} from '../recorder';
 
 export function ConflictSheet({
   tagged,

@@ -8,7 +8,7 @@ import {PlayerGrid} from 'components/PlayerGrid';
 import {Sheet} from 'components/Sheet';
 import {Text} from 'components/Text';
 import {t} from 'i18n';
-import {playerLabel} from 'i18n/players';
+import {briefLabelIn} from 'i18n/players';
 import type {LiberoPlan} from 'volleyball/lineup/plan';
 import {
   coverablePlayers,
@@ -21,9 +21,10 @@ import {
   planBeforeTakenOff,
   possiblePartners,
 } from 'volleyball/match/libero';
-import {isLibero, playerIn, type PlayerId} from 'volleyball/team';
+import {isLibero, type PlayerId} from 'volleyball/team';
 
-import {useRecorder, useWholeLive} from '../context';
+import {useWholeLive} from '../feed';
+import {useRecorder} from '../recorder';
 
 function PartnerQuestion({liberoId}: {liberoId: PlayerId}): ReactNode {
   const recorder = useRecorder();
@@ -36,7 +37,7 @@ function PartnerQuestion({liberoId}: {liberoId: PlayerId}): ReactNode {
     <>
       <Text>
         {t('live.libero.isOneOfSix', {
-          libero: playerLabel(playerIn(roster, liberoId)),
+          libero: briefLabelIn(roster, liberoId),
         })}
       </Text>
       <PlayerGrid
@@ -58,7 +59,7 @@ function LiberoChanges(): ReactNode {
   const plan = court.libero;
   const covered = coveredPlayer(court);
   const [draft, setDraft] = useState<{plan: LiberoPlan | null} | null>(null);
-  const named = (id: PlayerId): string => playerLabel(playerIn(roster, id));
+  const named = (id: PlayerId): string => briefLabelIn(roster, id);
   const adopt = (next: LiberoPlan | null): void =>
     isEqual(next, plan)
       ? recorder.close()

@@ -6,7 +6,8 @@ import {t} from 'i18n';
 import {liberosOf} from 'volleyball/match/libero';
 import {isInPlay} from 'volleyball/match/recording';
 
-import {useRecorder, useWholeLive} from '../context';
+import {useWholeLive} from '../feed';
+import {useRecorder} from '../recorder';
 
 export function MatchMenu(): ReactNode {
   const navigation = useNavigation();
@@ -16,10 +17,7 @@ export function MatchMenu(): ReactNode {
   const inPlay = isInPlay(record);
   return (
     <MenuSheet
-      title={t('common.versus', {
-        team: record.teamName,
-        opponent: record.opponent,
-      })}
+      title={t('live.menu.title')}
       onClose={recorder.close}
       items={[
         inPlay && {

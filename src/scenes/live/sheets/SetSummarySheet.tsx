@@ -17,7 +17,8 @@ import {nextSetStart} from 'volleyball/match/setStart';
 import {undo} from 'volleyball/match/undo';
 import {isDecidingSet, targetOfSet, type Side} from 'volleyball/scoring';
 
-import {useRecorder, useWholeLive} from '../context';
+import {useWholeLive} from '../feed';
+import {useRecorder} from '../recorder';
 
 export function SetSummarySheet(): ReactNode {
   const navigation = useNavigation();
@@ -93,7 +94,13 @@ export function SetSummarySheet(): ReactNode {
           </Text>
           <Button
             label={t('live.summary.changeLineup')}
-            onPress={() => navigation.navigate('NextSet', {matchId: record.id})}
+            onPress={() =>
+              navigation.navigate('NextSet', {
+                matchId: record.id,
+                plan,
+                firstServe: isDeciding ? tossed : firstServe,
+              })
+            }
           />
         </Stack>
       </Row>

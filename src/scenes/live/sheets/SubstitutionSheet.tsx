@@ -8,7 +8,7 @@ import {useAppDispatch, useAppSelector} from 'data/hooks/redux';
 import {changeMatch} from 'data/redux/matches';
 import {selectActiveRoster} from 'data/redux/selectors';
 import {t} from 'i18n';
-import {playerLabel} from 'i18n/players';
+import {labelIn, playerLabel} from 'i18n/players';
 import {liberosOf} from 'volleyball/match/libero';
 import {addLatecomer, latecomers} from 'volleyball/match/recording';
 import {
@@ -16,9 +16,10 @@ import {
   reversals,
   type PlayerChange,
 } from 'volleyball/match/substitutions';
-import {playerIn, type PlayerId} from 'volleyball/team';
+import type {PlayerId} from 'volleyball/team';
 
-import {useRecorder, useWholeLive} from '../context';
+import {useWholeLive} from '../feed';
+import {useRecorder} from '../recorder';
 
 /** Planned changes that are due and reversals of earlier ones, a tap each. */
 function Shortcuts(): ReactNode {
@@ -36,8 +37,8 @@ function Shortcuts(): ReactNode {
 
   function shortcut(change: PlayerChange): ReactNode {
     const names = {
-      on: playerLabel(playerIn(roster, change.inId)),
-      off: playerLabel(playerIn(roster, change.outId)),
+      on: labelIn(roster, change.inId),
+      off: labelIn(roster, change.outId),
     };
     const isBack = back.includes(change);
     return (

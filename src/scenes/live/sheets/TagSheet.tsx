@@ -10,7 +10,8 @@ import {addPendingTag, removePendingTag} from 'volleyball/match/recording';
 import type {Tag} from 'volleyball/match/tags';
 import type {PlayerId} from 'volleyball/team';
 
-import {useRecorder, useWholeLive} from '../context';
+import {useWholeLive} from '../feed';
+import {useRecorder} from '../recorder';
 
 export function TagSheet({playerId}: {playerId?: PlayerId}): ReactNode {
   const recorder = useRecorder();

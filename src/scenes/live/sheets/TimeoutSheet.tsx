@@ -14,7 +14,8 @@ import {t} from 'i18n';
 import {MAX_TIMEOUT_NOTE_LENGTH} from 'volleyball/match/record';
 import {SIDES, type Side} from 'volleyball/scoring';
 
-import {useLive, useRecorder} from '../context';
+import {useLive} from '../feed';
+import {useRecorder} from '../recorder';
 
 const formSchema = z.object({note: typedText(MAX_TIMEOUT_NOTE_LENGTH)});
 

@@ -3,7 +3,7 @@ import {
   useIsFocused,
   useNavigation,
 } from '@react-navigation/native';
-import {memo, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 
 import {ConfirmSheet} from 'components/ConfirmSheet';
 import {FormationView} from 'components/FormationView';
@@ -13,7 +13,8 @@ import {TapGuard} from 'components/Sheet/TapGuard';
 import {t} from 'i18n';
 import {abandon} from 'volleyball/match/recording';
 
-import {useLive, useRecorder, useWholeLive, type OpenSheet} from '../context';
+import {useLive, useWholeLive} from '../feed';
+import {useRecorder, type OpenSheet} from '../recorder';
 import {ConflictSheet} from './ConflictSheet';
 import {LiberoSheet} from './LiberoSheet';
 import {MatchMenu} from './MatchMenu';
@@ -66,22 +67,15 @@ function ChosenSheet({sheet}: {sheet: OpenSheet}): ReactNode {
   }
 }
 
-interface SheetsProps {
-  sheet: OpenSheet | null;
-  wantsSummary: boolean;
-}
-
 /** Whatever lies over the board: a sheet that was asked for, or what follows a set or the match. */
-export const Sheets = memo(function LiveSheets({
-  sheet,
-  wantsSummary,
-}: SheetsProps): ReactNode {
+export function Sheets(): ReactNode {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const {matchId} = useRecorder();
-  const {isMatchOver, isSetOver} = useLive(({match, set}) => ({
-    isMatchOver: match.state !== 'live',
-    isSetOver: set.state === 'finished',
+  const {sheet, isMatchOver, showsSummary} = useLive(live => ({
+    sheet: live.sheet,
+    isMatchOver: live.match.state !== 'live',
+    showsSummary: live.set.state === 'finished' && live.wantsSummary,
   }));
   if (!isFocused) {
     return null;
@@ -98,5 +92,5 @@ export const Sheets = memo(function LiveSheets({
   if (sheet) {
     return <ChosenSheet sheet={sheet} />;
   }
-  return isSetOver && wantsSummary && <SetSummarySheet />;
-});
+  return showsSummary && <SetSummarySheet />;
+}

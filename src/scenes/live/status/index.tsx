@@ -1,20 +1,21 @@
 import {useNavigation} from '@react-navigation/native';
 import upperFirst from 'lodash/upperFirst';
-import {memo, useContext, type ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {View} from 'react-native';
 
 import {Icon, type IconName} from 'components/Icon';
 import {FittedText} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import {t} from 'i18n';
-import {playerLabel} from 'i18n/players';
+import {briefLabelIn} from 'i18n/players';
 import {tagInBrief, tagInWords} from 'i18n/rallies';
 import {useTheme} from 'theme';
 import type {QuickTap} from 'volleyball/match/quickEntry';
 import {removePendingTag} from 'volleyball/match/recording';
-import {playerIn, type Roster} from 'volleyball/team';
+import type {Roster} from 'volleyball/team';
 
-import {useRecorder, useWholeLive, WaitingContext, type Live} from '../context';
+import {useWholeLive, type Live} from '../feed';
+import {useRecorder} from '../recorder';
 import {Pill} from './Pill';
 import {useStyles} from './styles';
 import {useStatus} from './useStatus';
@@ -22,7 +23,7 @@ import {useStatus} from './useStatus';
 function promptFor(waiting: QuickTap, roster: Roster): string {
   return waiting.play === undefined
     ? t('live.status.chooseAction', {
-        player: playerLabel(playerIn(roster, waiting.playerId)),
+        player: briefLabelIn(roster, waiting.playerId),
       })
     : t('live.status.choosePlayer', {
         action: upperFirst(t(`log.play.${waiting.play}`)),
@@ -101,8 +102,8 @@ const Shortcuts = memo(function LineShortcuts(): ReactNode {
 export function StatusLine(): ReactNode {
   const styles = useStyles();
   const {isTablet} = useTheme();
-  const waiting = useContext(WaitingContext);
   const live = useWholeLive();
+  const {waiting} = live;
   const {words, offer} = useStatus(live);
   const tagCount = live.record.pendingTags.length;
   const isTagging = waiting !== null || tagCount > 0;

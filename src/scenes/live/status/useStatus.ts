@@ -7,7 +7,8 @@ import {dueSubstitutions} from 'volleyball/match/substitutions';
 import {entryToTakeBack, redo, takeBack} from 'volleyball/match/undo';
 import {playerIn} from 'volleyball/team';
 
-import {useRecorder, type Live, type Recorder} from '../context';
+import {type Live} from '../feed';
+import {useRecorder, type Recorder} from '../recorder';
 
 export interface Offer {
   label: string;

@@ -1,15 +1,12 @@
 import {createContext, useContext} from 'react';
-import {shallowEqual} from 'react-redux';
 
-import {useAppSelector} from 'data/hooks/redux';
-import {selectRecord} from 'data/redux/selectors';
 import type {QuickTap} from 'volleyball/match/quickEntry';
 import type {MatchEvent, MatchRecord} from 'volleyball/match/record';
-import {currentSet, replay} from 'volleyball/match/replay';
-import type {MatchSet, ReplayedMatch} from 'volleyball/match/replayed';
 import type {Tag} from 'volleyball/match/tags';
 import type {Side} from 'volleyball/scoring';
-import type {PlayerId, Roster} from 'volleyball/team';
+import type {PlayerId} from 'volleyball/team';
+
+import type {Feed} from './feed';
 
 export type OpenSheet =
   | {name: 'tag'; playerId?: PlayerId}
@@ -24,6 +21,9 @@ export type OpenSheet =
 /** What the parts of the live screen can do. It keeps its identity, so it renders nothing again. */
 export interface Recorder {
   matchId: string;
+  feed: Feed;
+  /** Brings the feed up to the store. */
+  catchUp(): void;
   tap(tap: QuickTap): void;
   point(winner: Side): void;
   /** Changes the match, drops a half-entered tag and closes any sheet. */
@@ -35,31 +35,8 @@ export interface Recorder {
   showSummary(isShown: boolean): void;
 }
 
-export interface Live {
-  record: MatchRecord;
-  match: ReplayedMatch;
-  set: MatchSet;
-  roster: Roster;
-}
-
 export const RecorderContext = createContext<Recorder | null>(null);
-export const WaitingContext = createContext<QuickTap | null>(null);
 
 export function useRecorder(): Recorder {
   return useContext(RecorderContext) as Recorder;
-}
-
-/** A part renders again only when what it picks from the match has changed. */
-export function useLive<Picked>(pick: (live: Live) => Picked): Picked {
-  const {matchId} = useRecorder();
-  return useAppSelector(state => {
-    // The screen is mounted only while its match is in the store.
-    const record = selectRecord(state, matchId) as MatchRecord;
-    const match = replay(record);
-    return pick({record, match, set: currentSet(match), roster: match.roster});
-  }, shallowEqual);
-}
-
-export function useWholeLive(): Live {
-  return useLive(live => live);
 }
