@@ -13,5 +13,6 @@ export default defineConfig({
     {name: 'phone'},
     // Tests tagged @tablet run at both sizes.
     {name: 'tablet', grep: /@tablet/, use: {viewport: SIZES.tablet}},
+    {name: 'layout', testMatch: 'layout.check.ts', timeout: 900_000},
   ],
 });

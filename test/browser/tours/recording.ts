@@ -39,6 +39,7 @@ export async function tour(
   }
   await coach.control('Next set').tap({trial: true});
   await look('set-summary');
-  await visit('set-start', 'Next set', 'Rally log', /Starting lineup/);
+  await visit('next-set', 'Change lineup');
+  await visit('set-start', 'Start set', 'Rally log', /Starting lineup/);
   await coach.tap('Back', 'Back', 'Back');
 }
