@@ -2,8 +2,15 @@ import {defineConfig} from '@playwright/test';
 
 import {servedBuild, SIZES} from './support/chromium';
 
+const app = servedBuild(
+  'dev/vite.config.mts',
+  Number(process.env.PORT ?? 4173),
+);
+
 export default defineConfig({
-  ...servedBuild('dev/vite.config.mts', Number(process.env.PORT ?? 4173)),
+  ...app,
+  // A new window costs more than most tests. Storage is still cleared between them.
+  use: {...app.use, reuseContext: true},
   fullyParallel: true,
   workers: '100%',
   timeout: 180_000,

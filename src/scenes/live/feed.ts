@@ -35,7 +35,7 @@ export interface Live extends Handling {
 
 /**
  * The parts of the live screen read this, which follows the app's store one
- * frame late. Only the score reads that store, so it never waits for the rest.
+ * frame late. The score reads that store itself, so it never waits for the rest.
  */
 export interface Feed {
   store: Store<Live>;

@@ -2,6 +2,10 @@ import type {MatchEvent, MatchRecord} from './record';
 import {removePendingTag} from './recording';
 import {replay} from './replay';
 
+export function canUndo(record: MatchRecord): boolean {
+  return record.pendingTags.length + replay(record).rallies.length > 0;
+}
+
 /** Takes back the last pending tag, or else the last rally and all entered after it. */
 export function undo(record: MatchRecord): MatchRecord {
   if (record.abandoned) {

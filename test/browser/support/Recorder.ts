@@ -49,6 +49,8 @@ export class Recorder {
       teamId: team.id,
       active: true,
     }));
+    // Hundreds of glides would only slow the run.
+    await this.coach.page.emulateMedia({reducedMotion: 'reduce'});
     await this.coach.open({
       club: {...club, players, lineups: [{...firstSix, ...plan}]},
     });

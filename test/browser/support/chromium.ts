@@ -41,7 +41,11 @@ export function servedBuild(viteConfig: string, port: number) {
       isMobile: true,
       actionTimeout: 20_000,
       screenshot: 'only-on-failure',
-      launchOptions: {executablePath: findChromium()},
+      // An emulated GPU takes more time than the app does.
+      launchOptions: {
+        executablePath: findChromium(),
+        args: ['--disable-gpu', '--disable-software-rasterizer'],
+      },
     },
   } satisfies PlaywrightTestConfig;
 }

@@ -3,23 +3,22 @@ import {View} from 'react-native';
 
 import {t} from 'i18n';
 import {isInPlay} from 'volleyball/match/recording';
-import {undo} from 'volleyball/match/undo';
+import {canUndo, undo} from 'volleyball/match/undo';
 
 import {useLive} from '../feed';
 import {useRecorder} from '../recorder';
+import {useLiveNow} from '../useLiveNow';
 import {Key} from './Key';
 import {useStyles} from './styles';
 
 function UndoKey(): ReactNode {
   const recorder = useRecorder();
-  const {hasTags, hasRallies} = useLive(({record, match}) => ({
-    hasTags: record.pendingTags.length > 0,
-    hasRallies: match.rallies.length > 0,
-  }));
+  const hasTags = useLive(({record}) => record.pendingTags.length > 0);
+  const isPossible = useLiveNow(canUndo);
   return (
     <Key
       label={t(hasTags ? 'live.undoTag' : 'live.undo')}
-      disabled={!hasTags && !hasRallies}
+      disabled={!isPossible}
       onPress={() => recorder.change(undo)}
     />
   );

@@ -2,16 +2,13 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
 import {FittedText, Text} from 'components/Text';
-import {useAppSelector} from 'data/hooks/redux';
-import {selectRecord} from 'data/redux/selectors';
 import {t} from 'i18n';
 import {stakeFor} from 'volleyball/match/glance';
-import type {MatchRecord} from 'volleyball/match/record';
 import {currentSet, replay} from 'volleyball/match/replay';
 import type {Side} from 'volleyball/scoring';
 
 import {useLive} from '../feed';
-import {useRecorder} from '../recorder';
+import {useLiveNow} from '../useLiveNow';
 import {useStyles} from './styles';
 
 const SERVE_MARK = '●';
@@ -21,10 +18,8 @@ interface SideProps {
 }
 
 export function Points({side, size}: SideProps & {size: number}): ReactNode {
-  const {matchId} = useRecorder();
-  const points = useAppSelector(state => {
-    // The screen is mounted only while its match is in the store.
-    const set = currentSet(replay(selectRecord(state, matchId) as MatchRecord));
+  const points = useLiveNow(record => {
+    const set = currentSet(replay(record));
     return side === 'us' ? set.scoreUs : set.scoreThem;
   });
   const fontSize = points < 100 ? size : size * 0.66;
