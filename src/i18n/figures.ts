@@ -26,6 +26,11 @@ export function formatCounts({count, total}: Rate): string {
   return total === 0 ? '' : `${formatNumber(count)}/${total}`;
 }
 
+/** In a narrow column, long counts then wrap at the stroke and not inside a number. */
+export function breakable(counts: string): string {
+  return counts.replace(/(\d{3})\//, '$1/\u200b');
+}
+
 /** "40% 4/10". */
 export function formatRate(rate: Rate): string {
   return `${formatPercent(rate)} ${formatCounts(rate)}`.trim();

@@ -21,7 +21,7 @@ import {t} from './index';
 import {shortLabelIn} from './players';
 
 /** "2, 3 and 5". */
-export function listed(items: readonly (string | number)[]): string {
+function listed(items: readonly (string | number)[]): string {
   const first = items.slice(0, -1).join(', ');
   const last = items.slice(-1).join();
   return first ? t('lineup.pair', {first, last}) : last;

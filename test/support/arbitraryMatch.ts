@@ -16,7 +16,7 @@ export const anySide = fc.constantFrom(...SIDES);
 const anyPlayer = fc.constantFrom(...players.map(({id}) => id));
 const anyLibero = fc.constantFrom(shirt(1), shirt(18));
 
-export const anyTag = fc
+const anyTag = fc
   .record({play: fc.constantFrom(...PLAYS), by: anyPlayer})
   .map((tag): Tag => ({
     play: tag.play,

@@ -32,7 +32,7 @@ export function referenceFiles() {
   return files.sort().map(name => path.join(folder, name));
 }
 
-export function referencePlayers(reference): RosterPlayer[] {
+function referencePlayers(reference): RosterPlayer[] {
   return reference.roster.map(({number, name, position}) => ({
     id: shirt(number),
     number,

@@ -7,7 +7,7 @@ import {rateCell, type Figure} from 'components/Table';
 import {FIXED_BOX_TEXT_SCALE, Text, type TextProps} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import {t} from 'i18n';
-import {formatScore, formatSigned, NO_VALUE} from 'i18n/figures';
+import {breakable, formatScore, formatSigned, NO_VALUE} from 'i18n/figures';
 import {groupNames, phaseInWords} from 'i18n/tactics';
 import {useTheme} from 'theme';
 import type {ColorName} from 'theme/colors';
@@ -44,11 +44,6 @@ export function balanceCell(points: PointTotals): Figure {
   return ralliesIn(points) === 0
     ? {text: NO_VALUE, detail: ''}
     : {text: formatSigned(won - lost), detail: formatScore(won, lost)};
-}
-
-/** Long counts then wrap at the stroke, and not in the middle of a number. */
-function breakable(counts: string): string {
-  return counts.replace('/', '/\u200b');
 }
 
 function Column({

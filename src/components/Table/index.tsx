@@ -2,7 +2,12 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
 import {FIXED_BOX_TEXT_SCALE, Text} from 'components/Text';
-import {formatAverage, formatCounts, formatPercent} from 'i18n/figures';
+import {
+  breakable,
+  formatAverage,
+  formatCounts,
+  formatPercent,
+} from 'i18n/figures';
 import type {Rate} from 'volleyball/stats/rate';
 
 import {useStyles} from './styles';
@@ -64,12 +69,12 @@ export function Table({
           {...shared}
           variant={isHeading ? 'caption' : 'label'}
           tone={isHeading ? 'muted' : 'text'}
-          numberOfLines={2}>
+          numberOfLines={3}>
           {text}
         </Text>
         {detail !== '' && (
           <Text {...shared} variant="caption" tone="muted">
-            {detail}
+            {breakable(detail)}
           </Text>
         )}
       </View>

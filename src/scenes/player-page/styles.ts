@@ -8,5 +8,5 @@ export const useStyles = makeStyles(({colors, space}) => ({
     borderTopColor: colors.hairline,
   },
   figures: {alignItems: 'flex-start'},
-  figure: {minWidth: '25%', paddingRight: space.xs},
+  figure: {minWidth: '25%', paddingRight: space.sm},
 }));

@@ -9,7 +9,7 @@ export interface OverlapRule {
   second: number;
 }
 
-export const OVERLAP_RULES: readonly OverlapRule[] = [
+const OVERLAP_RULES: readonly OverlapRule[] = [
   {axis: 'y', first: 4, second: 5},
   {axis: 'y', first: 3, second: 6},
   {axis: 'y', first: 2, second: 1},

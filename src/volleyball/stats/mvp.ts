@@ -5,7 +5,7 @@ export interface Mvp extends PlayerLine {
   score: number;
 }
 
-export function mvpScore(totals: PlayerTotals): number {
+function mvpScore(totals: PlayerTotals): number {
   return (
     totals.kills +
     totals.aces +
