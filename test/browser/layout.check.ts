@@ -4,7 +4,8 @@ import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 
 import {club} from '../../dev/demo/club';
-import {inventMatches, playOut, startMatch} from '../../dev/demo/matches';
+import {inventMatches, startMatch} from '../../dev/demo/matches';
+import {play, toScore} from '../support/play';
 import {SIZES} from './support/chromium';
 import {expect, test} from './support/fixtures';
 import {layoutFaults, scaleText} from './support/layoutFaults';
@@ -13,8 +14,7 @@ const LARGE_TEXT = 1.5;
 const NAME_FIELDS = ['name', 'teamName', 'opponent'];
 const {SCREENSHOTS} = process.env;
 
-const whole = playOut(startMatch(), 3);
-const live = {...whole, events: whole.events.slice(0, 36)};
+const live = play(startMatch(), toScore(15, 20));
 const longNamed = JSON.parse(
   JSON.stringify({club, matches: [live, ...inventMatches(5)]}),
   (key, value) =>

@@ -1,6 +1,7 @@
-import {firstSix, shirt} from '../../dev/demo/club';
+import {firstSix, players, shirt} from '../../dev/demo/club';
 import {startMatch} from '../../dev/demo/matches';
 import {play, toScore} from '../support/play';
+import {SIZES} from './support/chromium';
 import {expect, test} from './support/fixtures';
 
 test('check 4: a set needs a two-point lead @tablet', async ({coach, live}) => {
@@ -186,4 +187,34 @@ test('the last point leads to the report, whose Undo reopens the match', async (
   await coach.tap('Back');
   await expect(coach.control('New match')).toBeVisible();
   await expect(coach.control('Resume')).toHaveCount(0);
+});
+
+test('the summary survives turning the device, and Change lineup keeps its toss', async ({
+  coach,
+  live,
+  page,
+}) => {
+  await live.resume(
+    play(startMatch({bestOf: 3}), `${toScore(25, 0)}|${toScore(0, 25)}`),
+  );
+  await coach.tap('They serve');
+  await page.setViewportSize(SIZES.sidewaysPhone);
+  await expect(coach.control('Next set')).toBeInViewport();
+  await coach.tap('Change lineup', 'Start set');
+  await expect(coach.control('Pass 3')).toBeEnabled();
+});
+
+test('each live match has its Resume, and a latecomer can join one', async ({
+  coach,
+  live,
+}) => {
+  const early = players.filter(({number}) => number !== 8);
+  const second = startMatch({id: 'second', date: '2026-12-13', players: early});
+  await coach.open({matches: [startMatch(), play(second, 'u')]});
+  await expect(coach.control('Resume')).toHaveCount(2);
+  await coach.control('Resume').first().tap();
+  await coach.tap('Substitution', 'Add 8 Eva to this match');
+  await coach.tapInSheet('8 Eva', /^Zone 2/);
+  await live.expectCourt([3, 8, 12, 9, 4, 1]);
+  await live.expectScore(1, 0);
 });

@@ -3,6 +3,7 @@ import {seededRandom} from '../../dev/demo/random';
 import {play, setOf, toScore} from '../support/play';
 import {SIZES} from './support/chromium';
 import {expect, test} from './support/fixtures';
+import {layoutFaults} from './support/layoutFaults';
 
 test('taps after a set’s last point press nothing', async ({
   coach,
@@ -106,12 +107,22 @@ for (const reducedMotion of ['no-preference', 'reduce'] as const) {
   });
 }
 
-test('the live screen never scrolls, and its controls never move', async ({
+test('the live screen fits every size, and its controls never move', async ({
   coach,
   live,
   page,
 }) => {
-  await live.resume(startMatch());
+  const matchPoint = `${toScore(25, 0)}|${toScore(24, 0)}`;
+  await live.resume(
+    play(startMatch({bestOf: 3, firstServe: 'them'}), matchPoint),
+  );
+  for (const viewport of Object.values(SIZES)) {
+    await page.setViewportSize(viewport);
+    await expect(coach.text('Match point')).toBeVisible();
+    await expect.poll(() => page.evaluate(layoutFaults)).toEqual([]);
+  }
+
+  await coach.tap('Undo');
   const fixed = [
     /^Zone 1/,
     /^Zone 4/,

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {Text, View} from 'react-native';
 
 import {t} from 'i18n';
@@ -19,7 +19,11 @@ interface SmallCourtProps {
 }
 
 /** The court as a picture: shirt numbers and position letters on their colours. */
-export function SmallCourt({zones, roster, width}: SmallCourtProps): ReactNode {
+export const SmallCourt = memo(function CourtPicture({
+  zones,
+  roster,
+  width,
+}: SmallCourtProps): ReactNode {
   const styles = useStyles();
   const playerAt = (zone: number): RosterPlayer | undefined =>
     roster.get(zones[zone - 1] ?? '');
@@ -70,4 +74,4 @@ export function SmallCourt({zones, roster, width}: SmallCourtProps): ReactNode {
       style={{width, height: (2 * width) / 3 + 6}}
     />
   );
-}
+});

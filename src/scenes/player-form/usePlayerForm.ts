@@ -50,8 +50,11 @@ export function usePlayerForm({
   }
 
   function leave(): void {
-    guard.release();
-    navigation.goBack();
+    // A second tap must not close the screen below as well.
+    if (navigation.isFocused()) {
+      guard.release();
+      navigation.goBack();
+    }
   }
 
   return {

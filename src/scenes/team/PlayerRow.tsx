@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 
 import {IconButton} from 'components/Button';
 import {ListRow} from 'components/ListRow';
@@ -9,7 +9,11 @@ import {dotted} from 'i18n/figures';
 import {playerLabel} from 'i18n/players';
 import type {Player} from 'volleyball/team';
 
-export function PlayerRow({player}: {player: Player}): ReactNode {
+export const PlayerRow = memo(function RosterRow({
+  player,
+}: {
+  player: Player;
+}): ReactNode {
   const navigation = useNavigation();
   const {id: playerId, teamId, position, active} = player;
   const label = playerLabel(player);
@@ -31,4 +35,4 @@ export function PlayerRow({player}: {player: Player}): ReactNode {
       }
     />
   );
-}
+});

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
-import {FittedText, Text} from 'components/Text';
+import {FittedText, FIXED_BOX_TEXT_SCALE, Text} from 'components/Text';
 import {t} from 'i18n';
 import {stakeFor} from 'volleyball/match/glance';
 import {currentSet, replay} from 'volleyball/match/replay';
@@ -79,7 +79,8 @@ export function SideState({
   const words = stake ? t(`live.stake.${stake}`) : plain;
   return (
     <FittedText
-      variant="captionBold"
+      variant={named && stake ? 'tiny' : 'captionBold'}
+      maxFontSizeMultiplier={named ? 1 : FIXED_BOX_TEXT_SCALE}
       align="center"
       tone={serves ? 'warning' : 'muted'}
       style={stake && styles.stake}>

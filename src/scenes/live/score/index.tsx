@@ -68,7 +68,11 @@ export function CompactScore(): ReactNode {
       <BackButton />
       {half('us')}
       <View style={styles.middle}>
-        <FittedText variant="captionBold" role="heading" align="center">
+        <FittedText
+          variant="captionBold"
+          role="heading"
+          align="center"
+          maxFontSizeMultiplier={1}>
           {title}
         </FittedText>
         <SetsWon />

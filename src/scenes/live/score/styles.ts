@@ -9,8 +9,7 @@ export const useStyles = makeStyles(({colors, radius, space}) => ({
   column: {flex: 1.6, justifyContent: 'center', gap: space.sm},
   stake: {
     alignSelf: 'center',
-    paddingHorizontal: space.sm,
-    marginHorizontal: -space.lg,
+    paddingHorizontal: space.xs,
     borderRadius: radius.small,
     backgroundColor: colors.warning,
     color: colors.ink,
