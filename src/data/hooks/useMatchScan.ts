@@ -9,7 +9,7 @@ import type {MatchRecord} from 'volleyball/match/record';
 import {digestCache} from './digestCache';
 
 // Small enough that touches get through between two batches.
-const MATCHES_PER_BATCH = 6;
+const MATCHES_PER_BATCH = 15;
 
 export interface MatchScan<Digest> {
   /** In the order of the ids, less any that could not be read. Null until all are in. */

@@ -1,3 +1,4 @@
+import once from 'lodash/once';
 import {z} from 'zod';
 
 import {FORMAT_VERSION, idSchema} from 'data/schemas/fields';
@@ -48,8 +49,11 @@ export function decodeRow<Data>(
   return schema.parse(data);
 }
 
+// Tactics read a season of rows. Compiling waits for the first, to keep it out of launch.
+const compiledMatchSchema = once(() => z.compile(matchSchema));
+
 export function decodeMatchRow(row: string | null): MatchRecord {
-  const record = decodeRow(matchSchema, row);
+  const record = decodeRow(compiledMatchSchema(), row);
   if (recordProblem(record)) {
     throw new Error('The stored match does not replay.');
   }

@@ -142,7 +142,10 @@ export function settingPlayer(
   roster: Roster,
 ): PlayerId | null {
   const setters = onCourt.filter(id => isSetter(roster, id));
+  if (setters.length < 2) {
+    return setters[0] ?? null;
+  }
   const inSettingRow = (id: PlayerId): boolean =>
     isFrontRow(onCourt.indexOf(id) + 1) === (settingRow === 'front');
-  return setters.find(inSettingRow) ?? setters[0] ?? null;
+  return setters.find(inSettingRow) ?? setters[0];
 }
