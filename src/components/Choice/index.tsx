@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import type {StyleProp, ViewStyle} from 'react-native';
 
 import {Chip} from 'components/Chip';
 import {Labelled} from 'components/Labelled';
@@ -22,6 +23,13 @@ interface OptionsProps<Value> {
 
 const GROUP_ROLES = {radio: 'radiogroup', tab: 'tablist'} as const;
 
+interface OptionsLook {
+  role?: keyof typeof GROUP_ROLES;
+  gap?: 'xs' | 'sm';
+  style?: StyleProp<ViewStyle>;
+  chipStyle?: StyleProp<ViewStyle>;
+}
+
 /** A row of chips with one chosen. Its label is only spoken. */
 export function Options<Value>({
   label,
@@ -29,9 +37,17 @@ export function Options<Value>({
   value,
   onChange,
   role = 'radio',
-}: OptionsProps<Value> & {role?: keyof typeof GROUP_ROLES}): ReactNode {
+  gap,
+  style,
+  chipStyle,
+}: OptionsProps<Value> & OptionsLook): ReactNode {
   return (
-    <Row wrap role={GROUP_ROLES[role]} aria-label={label}>
+    <Row
+      wrap
+      gap={gap}
+      style={style}
+      role={GROUP_ROLES[role]}
+      aria-label={label}>
       {options.map(option => (
         <Chip
           key={String(option.value)}
@@ -41,6 +57,7 @@ export function Options<Value>({
           leading={option.leading}
           disabled={option.disabled}
           selected={option.value === value}
+          style={chipStyle}
           onPress={() => onChange(option.value)}
         />
       ))}

@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
 import {IconButton} from 'components/Button';
-import {FIXED_BOX_TEXT_SCALE, Text} from 'components/Text';
+import {FittedText} from 'components/Text';
 import {t} from 'i18n';
 
 import {useStyles} from './styles';
@@ -36,15 +36,9 @@ export function Header({
   return (
     <View style={styles.header}>
       <View style={styles.headerEnd}>{leading}</View>
-      <Text
-        variant="title"
-        role="heading"
-        align="center"
-        numberOfLines={1}
-        maxFontSizeMultiplier={FIXED_BOX_TEXT_SCALE}
-        fill>
+      <FittedText variant="title" role="heading" align="center" fill>
         {title}
-      </Text>
+      </FittedText>
       <View style={styles.headerEnd}>{actions}</View>
     </View>
   );

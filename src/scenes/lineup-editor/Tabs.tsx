@@ -1,7 +1,6 @@
 import type {ReactNode} from 'react';
 
-import {Chip} from 'components/Chip';
-import {Row} from 'components/Layout';
+import {Options} from 'components/Choice';
 import {t} from 'i18n';
 
 import {useStyles} from './styles';
@@ -15,26 +14,22 @@ interface TabsProps {
   onShow(tab: Tab): void;
 }
 
-/** Tighter than `Options`, so that all of them share one row on a small phone. */
+/** Set tight, so that all of them share one row on a small phone. */
 export function Tabs({shown, onShow}: TabsProps): ReactNode {
   const styles = useStyles();
   return (
-    <Row
-      wrap
+    <Options
+      role="tab"
+      label={t('lineup.editor.views')}
+      options={TABS.map(value => ({
+        value,
+        label: t(`lineup.editor.tab.${value}`),
+      }))}
+      value={shown}
+      onChange={onShow}
       gap="xs"
-      role="tablist"
-      aria-label={t('lineup.editor.views')}
-      style={styles.tabs}>
-      {TABS.map(tab => (
-        <Chip
-          key={tab}
-          role="tab"
-          label={t(`lineup.editor.tab.${tab}`)}
-          selected={tab === shown}
-          style={styles.tab}
-          onPress={() => onShow(tab)}
-        />
-      ))}
-    </Row>
+      style={styles.tabs}
+      chipStyle={styles.tab}
+    />
   );
 }

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 
 import {Button, IconButton} from 'components/Button';
-import {Chip} from 'components/Chip';
+import {Options} from 'components/Choice';
 import {CourtPanes} from 'components/CourtPanes';
 import {Faults} from 'components/FormationView/Faults';
 import {Row} from 'components/Layout';
@@ -40,27 +40,22 @@ export function ReceiveTab(props: ReceiveTabProps): ReactNode {
   const {onCourt, passingZones} = scene.reception;
 
   const rotations = (
-    <Row
-      wrap
+    <Options
+      label={t('lineup.formation.rotation')}
+      options={ROTATIONS.map(number => ({
+        value: number,
+        label: t('common.rotationShort', {number}),
+        name: t('common.rotation', {number}),
+      }))}
+      value={rotation}
+      onChange={number => {
+        editor.select(null);
+        onRotation(number);
+      }}
       gap="xs"
-      role="radiogroup"
-      aria-label={t('lineup.formation.rotation')}
-      style={styles.rotations}>
-      {ROTATIONS.map(number => (
-        <Chip
-          key={number}
-          role="radio"
-          label={t('common.rotationShort', {number})}
-          aria-label={t('common.rotation', {number})}
-          selected={number === rotation}
-          style={styles.rotation}
-          onPress={() => {
-            editor.select(null);
-            onRotation(number);
-          }}
-        />
-      ))}
-    </Row>
+      style={styles.rotations}
+      chipStyle={styles.rotation}
+    />
   );
 
   return (
